@@ -1,0 +1,5 @@
+import type { Authentication } from './authentication';
+
+export function createDeviceAuthentication(): Authentication {
+  return {};
+}

@@ -1,0 +1,5 @@
+import type { BackupServer } from './backupServer';
+
+export function createDeviceBackupServer(): BackupServer {
+  return {};
+}

@@ -1,0 +1,5 @@
+import type { SecureStore } from './secureStore';
+
+export function createDeviceSecureStore(): SecureStore {
+  return {};
+}

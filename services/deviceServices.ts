@@ -1,0 +1,54 @@
+import { getRandomValues } from 'expo-crypto';
+import * as SplashScreen from 'expo-splash-screen';
+import { Linking } from 'react-native';
+
+import { createDeviceDictation } from './dictation/deviceDictation';
+import { createDeviceEntrySharing } from './sharing/deviceEntrySharing';
+import { createDeviceNotificationScheduler } from './reminders/deviceNotificationScheduler';
+import { createDeviceAuthentication } from './appLock/deviceAuthentication';
+import { createDeviceScreenPrivacy } from './appLock/deviceScreenPrivacy';
+import { createDeviceSecureStore } from './backup/deviceSecureStore';
+import { createDeviceBackupServer } from './backup/deviceBackupServer';
+import { createDeviceClipboard } from './clipboard/deviceClipboard';
+import { createDeviceDocumentPicker } from './transfer/deviceDocumentPicker';
+import { createDevicePdfPrinter } from './transfer/devicePdfPrinter';
+import { createDeviceFileSharing } from './sharing/deviceFileSharing';
+import { createDeviceSubtle } from './backup/deviceSubtle';
+import { openDeviceSqlConnection } from './database/deviceSqlConnection';
+import { createDeviceDateTimePicker } from './dateTimePicker/deviceDateTimePicker';
+import { createDeviceFileStorage } from './files/deviceFileStorage';
+import { createDeviceHaptics } from './haptics/deviceHaptics';
+import { createDeviceImageEncoder } from './images/deviceImageEncoder';
+import { createDeviceImagePicker } from './images/deviceImagePicker';
+import { getDeviceLocale } from './locale/deviceLocale';
+import { createDeviceNetwork } from './network/deviceNetwork';
+import type { Services } from './services';
+
+export function createDeviceServices(): Services {
+  return {
+    openSqlConnection: openDeviceSqlConnection,
+    files: createDeviceFileStorage(),
+    // expo-crypto's getRandomBytes can fall back to Math.random; getRandomValues cannot.
+    getRandomBytes: (byteCount) => getRandomValues(new Uint8Array(byteCount)),
+    getLocale: getDeviceLocale,
+    hideSplashScreen: SplashScreen.hide,
+    openSystemSettings: () => Linking.openSettings(),
+    dateTimePicker: createDeviceDateTimePicker(),
+    haptics: createDeviceHaptics(),
+    network: createDeviceNetwork(),
+    imagePicker: createDeviceImagePicker(),
+    imageEncoder: createDeviceImageEncoder(),
+    subtle: createDeviceSubtle(),
+    dictation: createDeviceDictation(),
+    entrySharing: createDeviceEntrySharing(),
+    notificationScheduler: createDeviceNotificationScheduler(),
+    authentication: createDeviceAuthentication(),
+    screenPrivacy: createDeviceScreenPrivacy(),
+    secureStore: createDeviceSecureStore(),
+    backupServer: createDeviceBackupServer(),
+    clipboard: createDeviceClipboard(),
+    documentPicker: createDeviceDocumentPicker(),
+    pdfPrinter: createDevicePdfPrinter(),
+    fileSharing: createDeviceFileSharing(),
+  };
+}

@@ -1,0 +1,5 @@
+export type HapticEffect = 'success' | 'impact';
+
+export interface Haptics {
+  play(effect: HapticEffect): void;
+}

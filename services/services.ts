@@ -1,0 +1,49 @@
+import type { Locale } from '@/types/locale';
+
+import type { Dictation } from './dictation/dictation';
+import type { EntrySharing } from './sharing/entrySharing';
+import type { NotificationScheduler } from './reminders/notificationScheduler';
+import type { Authentication } from './appLock/authentication';
+import type { ScreenPrivacy } from './appLock/screenPrivacy';
+import type { SecureStore } from './backup/secureStore';
+import type { BackupServer } from './backup/backupServer';
+import type { Clipboard } from './clipboard/clipboard';
+import type { DocumentPicker } from './transfer/documentPicker';
+import type { PdfPrinter } from './transfer/pdfPrinter';
+import type { FileSharing } from './sharing/fileSharing';
+import type { Subtle } from './backup/subtle';
+import type { SqlConnection } from './database/sqlConnection';
+import type { DateTimePicker } from './dateTimePicker/dateTimePicker';
+import type { Bytes, FileStorage } from './files/fileStorage';
+import type { Haptics } from './haptics/haptics';
+import type { ImageEncoder } from './images/imageEncoder';
+import type { ImagePicker } from './images/imagePicker';
+import type { Network } from './network/network';
+
+/** Everything that the app takes from the device. The entry point chooses the implementations. */
+export interface Services {
+  openSqlConnection(): Promise<SqlConnection>;
+  files: FileStorage;
+  /** Cryptographically secure. */
+  getRandomBytes(byteCount: number): Bytes;
+  getLocale(): Locale;
+  hideSplashScreen(): void;
+  openSystemSettings(): Promise<void>;
+  dateTimePicker: DateTimePicker;
+  haptics: Haptics;
+  network: Network;
+  imagePicker: ImagePicker;
+  imageEncoder: ImageEncoder;
+  subtle: Subtle;
+  dictation: Dictation;
+  entrySharing: EntrySharing;
+  notificationScheduler: NotificationScheduler;
+  authentication: Authentication;
+  screenPrivacy: ScreenPrivacy;
+  secureStore: SecureStore;
+  backupServer: BackupServer;
+  clipboard: Clipboard;
+  documentPicker: DocumentPicker;
+  pdfPrinter: PdfPrinter;
+  fileSharing: FileSharing;
+}

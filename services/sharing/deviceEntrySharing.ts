@@ -1,0 +1,5 @@
+import type { EntrySharing } from './entrySharing';
+
+export function createDeviceEntrySharing(): EntrySharing {
+  return {};
+}

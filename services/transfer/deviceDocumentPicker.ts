@@ -1,0 +1,5 @@
+import type { DocumentPicker } from './documentPicker';
+
+export function createDeviceDocumentPicker(): DocumentPicker {
+  return {};
+}
