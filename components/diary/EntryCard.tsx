@@ -1,0 +1,48 @@
+import { StyleSheet, View } from 'react-native';
+
+import { AppText } from '@/components/shared/AppText';
+import { Card } from '@/components/shared/Card';
+import { Photo } from '@/components/shared/Photo';
+import { RatingBadge } from '@/components/shared/RatingBadge';
+import { ScalePressable } from '@/components/shared/ScalePressable';
+import { useLocale } from '@/hooks/useLocale';
+import type { DateKey, EntryPreview } from '@/types/entry';
+import { formatDate } from '@/utils/dateFormat';
+import { formatCount } from '@/utils/text';
+
+interface EntryCardProps {
+  entry: EntryPreview;
+  onOpen: (date: DateKey) => void;
+}
+
+export function EntryCard({ entry, onOpen }: EntryCardProps) {
+  const locale = useLocale();
+  const { date, preview, rating, thumbnailPath } = entry;
+  return (
+    <ScalePressable
+      aria-label={`${formatDate(date, 'full', locale)}, ${formatCount(rating, 'star')}, ${preview}`}
+      onPress={() => onOpen(date)}
+    >
+      <Card style={styles.card}>
+        <View style={styles.date}>
+          <AppText variant="overline" color="accent">
+            {formatDate(date, 'weekdayShort', locale)}
+          </AppText>
+          <AppText variant="subtitle">{Number(date.slice(8))}</AppText>
+        </View>
+        <View style={styles.body}>
+          <AppText variant="entryPreview">{preview}</AppText>
+          <RatingBadge rating={rating} />
+        </View>
+        {thumbnailPath !== null && <Photo localPath={thumbnailPath} style={styles.thumbnail} />}
+      </Card>
+    </ScalePressable>
+  );
+}
+
+const styles = StyleSheet.create({
+  card: { padding: 14, flexDirection: 'row', gap: 12 },
+  date: { minWidth: 40, paddingTop: 2, alignItems: 'center' },
+  body: { flex: 1, gap: 6 },
+  thumbnail: { width: 68, height: 68 },
+});

@@ -1,0 +1,37 @@
+import { useEffect } from 'react';
+import { AccessibilityInfo, StyleSheet, View } from 'react-native';
+
+import { useDialogStore } from '@/store/dialogStore';
+
+import { AppText } from './AppText';
+import { Button } from './Button';
+import { DialogFrame } from './DialogFrame';
+
+export function DialogHost() {
+  const dialog = useDialogStore((state) => state.dialog);
+
+  useEffect(() => {
+    if (dialog) AccessibilityInfo.announceForAccessibility(dialog.title);
+  }, [dialog]);
+
+  if (!dialog) return null;
+  return (
+    <DialogFrame label={dialog.title} onDismiss={() => dialog.close(null)}>
+      <AppText role="heading" variant="heading" isCentered>
+        {dialog.title}
+      </AppText>
+      {dialog.message !== undefined && (
+        <AppText color="textSecondary" isCentered>
+          {dialog.message}
+        </AppText>
+      )}
+      <View style={styles.actions}>
+        {dialog.actions.map(({ id, label, variant }) => (
+          <Button key={id} label={label} variant={variant} onPress={() => dialog.close(id)} />
+        ))}
+      </View>
+    </DialogFrame>
+  );
+}
+
+const styles = StyleSheet.create({ actions: { marginTop: 12, gap: 8 } });

@@ -1,0 +1,22 @@
+import { Component, type PropsWithChildren } from 'react';
+
+import { ErrorScreen } from './ErrorScreen';
+
+export class ErrorBoundary extends Component<PropsWithChildren, { hasError: boolean }> {
+  state = { hasError: false };
+
+  static getDerivedStateFromError() {
+    return { hasError: true };
+  }
+
+  render() {
+    if (!this.state.hasError) return this.props.children;
+    return (
+      <ErrorScreen
+        title="Something went wrong"
+        message="Your entries and your draft are still on this phone."
+        onRetry={() => this.setState({ hasError: false })}
+      />
+    );
+  }
+}

@@ -1,0 +1,5 @@
+import type { Entry } from '@/types/entry';
+
+export function ShareButton(_props: { entry: Entry }) {
+  return null;
+}

@@ -1,0 +1,20 @@
+import { registerRootComponent } from 'expo';
+import { preventAutoHideAsync } from 'expo-splash-screen';
+import { createElement } from 'react';
+import { initialWindowMetrics, SafeAreaProvider } from 'react-native-safe-area-context';
+
+import { App } from './app/App';
+import { createDeviceServices } from './services/deviceServices';
+
+void preventAutoHideAsync();
+const services = createDeviceServices();
+
+function DeviceRoot() {
+  return createElement(
+    SafeAreaProvider,
+    { initialMetrics: initialWindowMetrics },
+    createElement(App, { services }),
+  );
+}
+
+registerRootComponent(DeviceRoot);
