@@ -1,0 +1,3 @@
+import { FakeBackupServer } from '../fakes/FakeBackupServer';
+
+export class BrowserBackupServer extends FakeBackupServer {}

@@ -1,0 +1,3 @@
+import { FakeClipboard } from '../fakes/FakeClipboard';
+
+export class BrowserClipboard extends FakeClipboard {}

@@ -1,0 +1,3 @@
+import { FakeDocumentPicker } from '../fakes/FakeDocumentPicker';
+
+export class BrowserDocumentPicker extends FakeDocumentPicker {}

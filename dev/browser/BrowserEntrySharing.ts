@@ -1,0 +1,3 @@
+import { FakeEntrySharing } from '../fakes/FakeEntrySharing';
+
+export class BrowserEntrySharing extends FakeEntrySharing {}

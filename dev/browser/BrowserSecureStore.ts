@@ -1,0 +1,3 @@
+import { FakeSecureStore } from '../fakes/FakeSecureStore';
+
+export class BrowserSecureStore extends FakeSecureStore {}

@@ -1,0 +1,3 @@
+import type { Authentication } from '@/services/appLock/authentication';
+
+export class FakeAuthentication implements Authentication {}

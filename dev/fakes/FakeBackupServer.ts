@@ -1,0 +1,3 @@
+import type { BackupServer } from '@/services/backup/backupServer';
+
+export class FakeBackupServer implements BackupServer {}

@@ -1,0 +1,3 @@
+import type { Clipboard } from '@/services/clipboard/clipboard';
+
+export class FakeClipboard implements Clipboard {}

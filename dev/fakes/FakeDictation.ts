@@ -1,0 +1,3 @@
+import type { Dictation } from '@/services/dictation/dictation';
+
+export class FakeDictation implements Dictation {}

@@ -1,0 +1,3 @@
+import type { DocumentPicker } from '@/services/transfer/documentPicker';
+
+export class FakeDocumentPicker implements DocumentPicker {}

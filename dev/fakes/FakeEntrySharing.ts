@@ -1,0 +1,3 @@
+import type { EntrySharing } from '@/services/sharing/entrySharing';
+
+export class FakeEntrySharing implements EntrySharing {}

@@ -1,0 +1,3 @@
+import type { FileSharing } from '@/services/sharing/fileSharing';
+
+export class FakeFileSharing implements FileSharing {}

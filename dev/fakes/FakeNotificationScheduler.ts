@@ -1,0 +1,3 @@
+import type { NotificationScheduler } from '@/services/reminders/notificationScheduler';
+
+export class FakeNotificationScheduler implements NotificationScheduler {}

@@ -1,0 +1,3 @@
+import type { PdfPrinter } from '@/services/transfer/pdfPrinter';
+
+export class FakePdfPrinter implements PdfPrinter {}

@@ -1,0 +1,3 @@
+import type { ScreenPrivacy } from '@/services/appLock/screenPrivacy';
+
+export class FakeScreenPrivacy implements ScreenPrivacy {}

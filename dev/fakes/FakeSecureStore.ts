@@ -1,0 +1,3 @@
+import type { SecureStore } from '@/services/backup/secureStore';
+
+export class FakeSecureStore implements SecureStore {}
