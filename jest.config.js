@@ -8,6 +8,7 @@ const TRANSFORMED_PACKAGES = [
   '@shopify/flash-list',
   'gifted-charts-core',
   'marked',
+  'node-pg-migrate',
   'p-limit',
   'uuid',
   'yocto-queue',
