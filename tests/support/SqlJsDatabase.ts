@@ -2,8 +2,6 @@ import initSqlJs, { type Database } from 'sql.js';
 
 import type { SqlConnection, SqlValue } from '@/services/database/sqlConnection';
 
-const sqlJsPromise = initSqlJs();
-
 /** An in-memory database file that outlives its connections. */
 export class SqlJsDatabase {
   private database: Database | null = null;
@@ -12,7 +10,7 @@ export class SqlJsDatabase {
 
   /** Like a restart: earlier connections stop working and an open transaction is lost. */
   async openConnection(): Promise<SqlConnection> {
-    const { Database } = await sqlJsPromise;
+    const { Database } = await initSqlJs();
     const database = new Database(this.close());
     this.database = database;
     const assertOpen = () => {
