@@ -42,7 +42,14 @@ export async function createTestDatabase() {
   return {
     databaseUrl: url.href,
     async drop() {
-      await queryDatabase(TEST_DATABASE_URL, `DROP DATABASE ${databaseName} WITH (FORCE)`);
+      // WITH (FORCE) fails for an unprivileged role while autovacuum is in the database.
+      await queryDatabase(
+        TEST_DATABASE_URL,
+        `SELECT pg_terminate_backend(pid) FROM pg_stat_activity
+         WHERE datname = $1 AND usename = current_user`,
+        [databaseName],
+      );
+      await queryDatabase(TEST_DATABASE_URL, `DROP DATABASE ${databaseName}`);
     },
   };
 }

@@ -6,7 +6,7 @@ import type { Storage } from '../storage';
 import { createAuthenticator } from './authentication';
 import { ApiError, createNotFoundError } from './errors';
 import { createRateLimits, getClientAddress } from './rateLimits';
-import { createBodyReader, createTooLargeError } from './requestBody';
+import { createBinaryReader, createJsonReader, createTooLargeError } from './requestBody';
 import { commitSchema, fileContentSchema, fileNameSchema, parseInput } from './requestSchemas';
 
 // Space in a commit's body for everything but the document: about 195,000 file names.
@@ -17,8 +17,8 @@ export function createBackupRoutes(storage: Storage, limits: Limits): Router {
   const rateLimits = createRateLimits(storage, limits);
   const { authenticate, registerVerifier } = createAuthenticator(repository, rateLimits);
   const maxBase64Bytes = Math.ceil(limits.maxDocumentBytes / 3) * 4;
-  const readCommitBody = createBodyReader('json', maxBase64Bytes + MAX_COMMIT_METADATA_BYTES);
-  const readFileBody = createBodyReader('raw', limits.maxFileBytes);
+  const readCommitBody = createJsonReader(maxBase64Bytes + MAX_COMMIT_METADATA_BYTES);
+  const readFileBody = createBinaryReader(limits.maxFileBytes);
   const router = Router();
 
   function createQuotaError() {

@@ -13,7 +13,7 @@ const NEW_ID_WINDOW_SECONDS = 60 * 60;
 const IPV6_PREFIX_BYTES = 8;
 
 /** Returns the IPv4 address, or the /64 prefix that one IPv6 subscriber controls. */
-export function getClientAddress({ ip = '' }: Pick<Request, 'ip'>): string {
+export function getClientAddress({ ip = '' }: Request): string {
   if (!ipaddr.isValid(ip)) return ip;
   return ipaddr.process(ip).toByteArray().slice(0, IPV6_PREFIX_BYTES).join('.');
 }
@@ -61,7 +61,7 @@ export function createRateLimits(storage: Storage, limits: Limits) {
       );
       const exhaustedCounters = counters
         .filter((counter) => counter !== null)
-        .filter((counter) => counter.remainingPoints === 0);
+        .filter((counter) => counter.remainingPoints === 0 && counter.msBeforeNext > 0);
       if (exhaustedCounters.length > 0) throw createRateLimitError(exhaustedCounters);
     },
 

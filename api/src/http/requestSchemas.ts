@@ -2,6 +2,7 @@ import { z } from 'zod';
 
 import { ApiError } from './errors';
 
+const MAX_REPORTED_ISSUES = 3;
 const FILE_NAME_PATTERN = /^[0-9a-fA-F]{8}(-[0-9a-fA-F]{4}){3}-[0-9a-fA-F]{12}\.jpg$/;
 
 export const fileNameSchema = z.string().regex(FILE_NAME_PATTERN, 'expected <uuid>.jpg');
@@ -11,8 +12,7 @@ export const fileContentSchema = z.custom<Buffer>(
   'expected at least 1 byte',
 );
 
-// Buffer.from() skips invalid characters, so a round trip detects them. z.base64() is no
-// substitute: it decodes the whole document a second time.
+// Buffer.from() skips invalid characters, so a round trip is needed to detect them.
 const base64Schema = z
   .string()
   .min(1)
@@ -29,7 +29,7 @@ export const commitSchema = z.object({
   fileNames: z.array(fileNameSchema),
 });
 
-/** Throws a 400 that names the first invalid field of `input`. */
+/** Throws a 400 that names the first invalid fields of `input`. */
 export function parseInput<Output>(
   schema: z.ZodType<Output>,
   input: unknown,
@@ -37,8 +37,8 @@ export function parseInput<Output>(
 ): Output {
   const { data, error } = schema.safeParse(input);
   if (!error) return data;
-  const [message] = error.issues
-    .slice(0, 1)
+  const messages = error.issues
+    .slice(0, MAX_REPORTED_ISSUES)
     .map((issue) => `${[inputName, ...issue.path].join('.')}: ${issue.message}`);
-  throw new ApiError('invalid_request', message ?? error.message);
+  throw new ApiError('invalid_request', messages.join('; '));
 }
