@@ -1,5 +1,5 @@
 // The prolonged sound marks ー and ｰ have Script=Common, so they are listed explicitly.
-const UNSPACED_SCRIPTS = String.raw`\p{Script=Han}\p{Script=Hiragana}\p{Script=Katakana}ーｰ\p{Script=Thai}\p{Script=Lao}\p{Script=Khmer}\p{Script=Myanmar}`;
+export const UNSPACED_SCRIPTS = String.raw`\p{Script=Han}\p{Script=Hiragana}\p{Script=Katakana}ーｰ\p{Script=Thai}\p{Script=Lao}\p{Script=Khmer}\p{Script=Myanmar}`;
 
 /** Matches a character of a script that is written without spaces between words. */
 export const UNSPACED_CHARACTER_PATTERN = new RegExp(`[${UNSPACED_SCRIPTS}]`, 'u');
