@@ -31,6 +31,9 @@ export const SCHEME_COLORS = {
   },
 } as const;
 
+/** Replaces `textSecondary` while the background is a photo, which can be any color. */
+export const PHOTO_BACKGROUND_SECONDARY_TEXT = { light: '#4A404F', dark: '#DAD2DF' } as const;
+
 /** Colors drawn on or around photos, the same in both schemes. */
 export const PHOTO_COLORS = {
   backdrop: '#000000',

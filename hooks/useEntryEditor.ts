@@ -13,7 +13,7 @@ import {
 import { useEntryChangeStore } from '@/store/entryChangeStore';
 import { showToast } from '@/store/toastStore';
 import type { DateKey, Entry } from '@/types/entry';
-import { appendDraftToEntry, decideDateChange } from '@/utils/draft';
+import { decideDateChange } from '@/utils/draft';
 
 import { useAppStateChange } from './useAppStateChange';
 import { useDiaryStorage } from './useDiaryStorage';
@@ -21,6 +21,8 @@ import { useServices } from './useServices';
 
 export interface EntryEditor {
   store: EditorStore;
+  /** True for the editor that continues the work of an earlier launch. */
+  restoresDraft: boolean;
   /** Resolves with null when nothing was saved. A failure is shown to the user. */
   save(): Promise<Entry | null>;
   /** Asks about unsaved changes, if any. Resolves with true when none remain. */
@@ -55,7 +57,7 @@ export function useEntryEditor(
   const [store] = useState(() => createEditorStore(storage, initialDate));
 
   const editor = useMemo((): EntryEditor => {
-    const { load, discard, updateDraft } = store.getState();
+    const { load, discard, updateDraft, appendToEntry } = store.getState();
 
     async function save() {
       try {
@@ -75,7 +77,7 @@ export function useEntryEditor(
       if (!selectHasChanges(state)) return true;
       const actionId = await showDialog<'save' | 'discard' | 'cancel'>({
         title: 'Discard changes?',
-        message: 'What you changed has not been saved yet.',
+        message: 'Your changes are not saved yet.',
         actions: selectCanSave(state) ? [SAVE_ACTION, ...DISCARD_ACTIONS] : DISCARD_ACTIONS,
       });
       if (actionId === 'discard') await discard();
@@ -93,7 +95,7 @@ export function useEntryEditor(
         ],
       });
       if (actionId === 'append') {
-        updateDraft(appendDraftToEntry(store.getState().draft, targetEntry), targetEntry);
+        appendToEntry(targetEntry);
       } else if (actionId === 'discard') {
         await discard();
         await load(targetEntry.date);
@@ -105,13 +107,14 @@ export function useEntryEditor(
       const { draft, savedEntry } = store.getState();
       if (date === draft.date) return;
       const decision = decideDateChange(draft, savedEntry, targetEntry);
-      if (decision.kind === 'moveDraft') updateDraft({ date }, null);
+      if (decision.kind === 'moveDraft') updateDraft({ date });
       else if (decision.kind === 'confirmAppend') await confirmAppend(decision.targetEntry);
       else if (decision.kind === 'load' || (await confirmLeave())) await load(date);
     }
 
     return {
       store,
+      restoresDraft,
       save,
       confirmLeave,
       changeDate: (date) =>

@@ -8,7 +8,7 @@ import { logError } from '@/services/logging';
 import { DRAFT_SETTING } from '@/services/settings/settingDefinitions';
 import { readSetting } from '@/services/settings/settingsRepository';
 import type { DateKey, Draft, Entry } from '@/types/entry';
-import { createDraft, hasUnsavedChanges, validateDraft } from '@/utils/draft';
+import { appendDraftToEntry, createDraft, hasUnsavedChanges, validateDraft } from '@/utils/draft';
 
 import { notifyEntriesChanged } from './entryChangeStore';
 
@@ -17,6 +17,14 @@ export interface EditorState {
   draft: Draft;
   /** The stored entry for `draft.date`. */
   savedEntry: Entry | null;
+  /** Increments when a load, save or discard replaces the content. That ends dictation and Undo. */
+  resetCount: number;
+  /** A UTF-16 offset in `draft.text`. */
+  cursor: number;
+  /** True when the app has moved the cursor and the field has to follow. */
+  isCursorControlled: boolean;
+  /** Picked photos that are still being processed. */
+  pendingImageCount: number;
   /** True while the editor shows a draft from an earlier launch. */
   isDraftRestored: boolean;
   hasDraftWriteFailed: boolean;
@@ -24,9 +32,14 @@ export interface EditorState {
   load(date: DateKey, options?: { restoresDraft: boolean }): Promise<void>;
   /** Reloads `savedEntry`, unless the editor has unsaved changes. */
   refresh(): Promise<void>;
-  /** Ignored unless `status` is `ready`. Pass `savedEntry` when `changes` has another date. */
-  updateDraft(changes: Partial<Draft>, savedEntry?: Entry | null): void;
-  flushDraft(): Promise<void>;
+  /** Ignored unless `status` is `ready`. */
+  updateDraft(changes: Partial<Draft>): void;
+  /** For changes that the app makes, as opposed to typing. */
+  replaceText(text: string, cursor?: number): void;
+  /** Moves the unsaved text and photos to the end of `entry`. */
+  appendToEntry(entry: Entry): void;
+  /** Writes the draft now. With `includesUnchanged`, its date survives a kill in any case. */
+  flushDraft(options?: { includesUnchanged: boolean }): Promise<void>;
   discard(): Promise<void>;
   /** Resolves with null when saving is not possible now. Rejects when the write fails. */
   save(): Promise<Entry | null>;
@@ -34,18 +47,21 @@ export interface EditorState {
 
 export type EditorStore = StoreApi<EditorState>;
 
-export function selectHasChanges({ draft, savedEntry }: EditorState): boolean {
-  return hasUnsavedChanges(draft, savedEntry);
+export function selectHasChanges({ draft, savedEntry, pendingImageCount }: EditorState): boolean {
+  return pendingImageCount > 0 || hasUnsavedChanges(draft, savedEntry);
 }
 
-export function selectCanSave({ status, draft }: EditorState): boolean {
-  return status === 'ready' && validateDraft(draft).kind === 'valid';
+export function selectCanSave({ status, draft, pendingImageCount }: EditorState): boolean {
+  return status === 'ready' && pendingImageCount === 0 && validateDraft(draft).kind === 'valid';
 }
 
-function createCleanState(date: DateKey, savedEntry: Entry | null) {
+function createContentState(draft: Draft, savedEntry: Entry | null) {
   return {
-    draft: createDraft(date, savedEntry),
+    draft,
     savedEntry,
+    cursor: draft.text.length,
+    isCursorControlled: false,
+    pendingImageCount: 0,
     isDraftRestored: false,
     hasDraftWriteFailed: false,
   };
@@ -57,27 +73,38 @@ export function createEditorStore(storage: DiaryStorage, initialDate: DateKey): 
     const draftWriter = createDraftWriter(storage, (isStored) =>
       set({ hasDraftWriteFailed: !isStored }),
     );
-    let latestLoadId = 0;
+
+    function resetContent(
+      date: DateKey,
+      savedEntry: Entry | null,
+      draft = createDraft(date, savedEntry),
+    ) {
+      set({ ...createContentState(draft, savedEntry), resetCount: get().resetCount + 1 });
+    }
 
     return {
       status: 'loading',
-      ...createCleanState(initialDate, null),
+      resetCount: 0,
+      ...createContentState(createDraft(initialDate, null), null),
 
       async load(date, options) {
-        const loadId = ++latestLoadId;
-        set({ status: 'loading', ...createCleanState(date, null) });
+        set({ status: 'loading' });
+        resetContent(date, null);
+        const { resetCount } = get();
         await draftWriter.flush();
         try {
           const storedDraft = options?.restoresDraft
             ? await readSetting(storage.database, DRAFT_SETTING)
             : null;
           const savedEntry = await findEntry(storage.database, storedDraft?.date ?? date);
-          if (loadId !== latestLoadId) return;
+          if (get().resetCount !== resetCount) return;
           const draft = storedDraft ?? createDraft(date, savedEntry);
-          set({ status: 'ready', draft, savedEntry, isDraftRestored: storedDraft !== null });
+          const isDraftRestored = hasUnsavedChanges(draft, savedEntry);
+          set({ ...createContentState(draft, savedEntry), isDraftRestored, status: 'ready' });
+          if (storedDraft && !isDraftRestored) draftWriter.schedule(null, []);
         } catch (error) {
           logError(error);
-          if (loadId === latestLoadId) set({ status: 'failed' });
+          if (get().resetCount === resetCount) set({ status: 'failed' });
         }
       },
 
@@ -85,27 +112,41 @@ export function createEditorStore(storage: DiaryStorage, initialDate: DateKey): 
         const { date } = get().draft;
         const savedEntry = await findEntry(storage.database, date);
         const state = get();
-        if (state.status === 'ready' && state.draft.date === date && !selectHasChanges(state)) {
-          set(createCleanState(date, savedEntry));
-        }
+        const isIdle = state.status === 'ready' && !selectHasChanges(state);
+        if (isIdle && state.draft.date === date) resetContent(date, savedEntry);
       },
 
-      updateDraft(changes, savedEntry = get().savedEntry) {
-        const { status, draft: previousDraft } = get();
+      updateDraft(changes) {
+        const { status, draft: previousDraft, savedEntry } = get();
         if (status !== 'ready') return;
         const draft = { ...previousDraft, ...changes };
-        set({ draft, savedEntry });
+        set({ draft });
         draftWriter.schedule(
           hasUnsavedChanges(draft, savedEntry) ? draft : null,
           previousDraft.images.filter((image) => !draft.images.includes(image)),
         );
       },
 
-      flushDraft: draftWriter.flush,
+      replaceText(text, cursor = text.length) {
+        if (get().status !== 'ready') return;
+        get().updateDraft({ text });
+        set({ cursor, isCursorControlled: true });
+      },
+
+      appendToEntry(entry) {
+        const draft = appendDraftToEntry(get().draft, entry);
+        resetContent(entry.date, entry, draft);
+        draftWriter.schedule(draft, []);
+      },
+
+      flushDraft(options) {
+        if (options?.includesUnchanged) draftWriter.schedule(get().draft, []);
+        return draftWriter.flush();
+      },
 
       async discard() {
         const { draft, savedEntry } = get();
-        set(createCleanState(draft.date, savedEntry));
+        resetContent(draft.date, savedEntry);
         draftWriter.schedule(null, draft.images);
         await draftWriter.flush();
       },
@@ -119,7 +160,7 @@ export function createEditorStore(storage: DiaryStorage, initialDate: DateKey): 
           // The draft is stored first, so that it outlives a failed save.
           await draftWriter.flush();
           const entry = await saveEntry(storage, state.draft);
-          set(createCleanState(entry.date, entry));
+          resetContent(entry.date, entry);
           notifyEntriesChanged(entry.date);
           return entry;
         } finally {

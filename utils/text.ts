@@ -2,12 +2,17 @@ import { PREVIEW_LENGTH } from '@/constants/limits';
 
 const SURROGATE_PAIR_PATTERN = /[\uD800-\uDBFF][\uDC00-\uDFFF]/g;
 
-// A flag, or a code point with its marks, skin tones, tag characters and zero-width joins.
-const GRAPHEME = String.raw`[\u{1F1E6}-\u{1F1FF}]{2}|[^](?:[\p{M}\u{1F3FB}-\u{1F3FF}\u{E0020}-\u{E007F}]|\u200D[^])*`;
+// A flag, or a code point with its marks, jamo, skin tones, tag characters and zero-width joins.
+const GRAPHEME = String.raw`[\u{1F1E6}-\u{1F1FF}]{2}|[^](?:[\p{M}\u1160-\u11FF\uFF9E\uFF9F\u{1F3FB}-\u{1F3FF}\u{E0020}-\u{E007F}]|\u200D[^])*`;
+const GRAPHEME_PATTERN = new RegExp(GRAPHEME, 'gu');
 const PREVIEW_PATTERN = new RegExp(`^(?:${GRAPHEME}){0,${PREVIEW_LENGTH}}`, 'u');
 
 export function countCodePoints(text: string): number {
   return text.length - (text.match(SURROGATE_PAIR_PATTERN)?.length ?? 0);
+}
+
+export function splitGraphemes(text: string): string[] {
+  return text.match(GRAPHEME_PATTERN) ?? [];
 }
 
 /** Removes NUL, which truncates SQLite text on iOS, and replaces lone surrogates. */

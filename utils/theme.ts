@@ -1,5 +1,12 @@
 import { PALETTE } from '@/constants/palette';
-import { CARD_OPACITY, type ColorScheme, SCHEME_COLORS, TINT_OPACITY } from '@/constants/theme';
+import {
+  CARD_OPACITY,
+  type ColorScheme,
+  PHOTO_BACKGROUND_SECONDARY_TEXT,
+  PHOTO_COLORS,
+  SCHEME_COLORS,
+  TINT_OPACITY,
+} from '@/constants/theme';
 import { CONTROL_FONTS, DIARY_FONTS, ENTRY_TEXT_SIZES } from '@/constants/typography';
 import type { AppearanceSettings } from '@/types/appearance';
 
@@ -15,7 +22,12 @@ function buildColors(appearance: AppearanceSettings, scheme: ColorScheme) {
   const accent = resolvePaletteColor(appearance.accentColor, scheme);
   return {
     ...base,
+    textSecondary:
+      appearance.backgroundKind === 'custom'
+        ? PHOTO_BACKGROUND_SECONDARY_TEXT[scheme]
+        : base.textSecondary,
     accent,
+    onPhoto: PHOTO_COLORS.onControl,
     inverseAccent: resolvePaletteColor(
       appearance.accentColor,
       scheme === 'light' ? 'dark' : 'light',

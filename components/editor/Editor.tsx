@@ -1,17 +1,13 @@
 import { useState } from 'react';
-import { StyleSheet } from 'react-native';
 import { useStore } from 'zustand';
 
-import { Card } from '@/components/shared/Card';
 import { QueryStatus } from '@/components/shared/QueryStatus';
 import { Screen } from '@/components/shared/Screen';
 import type { EntryEditor } from '@/hooks/useEntryEditor';
 import type { DateKey, Entry } from '@/types/entry';
 
-import { DraftNotice } from './DraftNotice';
+import { EditorCard } from './EditorCard';
 import { EditorHeader } from './EditorHeader';
-import { EditorStatus } from './EditorStatus';
-import { EntryTextField } from './EntryTextField';
 import { SaveConfirmation } from './SaveConfirmation';
 
 interface EditorProps {
@@ -41,11 +37,7 @@ export function Editor({ editor, onSaved, onBack }: EditorProps) {
       {hasLoadFailed ? (
         <QueryStatus result={{ status: 'failed', retry: editor.reload }} />
       ) : (
-        <Card style={styles.card}>
-          <DraftNotice store={store} />
-          <EntryTextField store={store} />
-          <EditorStatus store={store} />
-        </Card>
+        <EditorCard editor={editor} />
       )}
       {confirmedEntry && (
         <SaveConfirmation
@@ -56,5 +48,3 @@ export function Editor({ editor, onSaved, onBack }: EditorProps) {
     </Screen>
   );
 }
-
-const styles = StyleSheet.create({ card: { flex: 1, padding: 0 } });

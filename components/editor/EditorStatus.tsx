@@ -45,7 +45,7 @@ export function EditorStatus({ store }: { store: EditorStore }) {
             color={isOverLimit ? 'danger' : 'textSecondary'}
             maxFontSizeMultiplier={COMPACT_FONT_SCALE_LIMIT}
           >
-            · {progressText}
+            {progressText}
           </AppText>
         )}
       </View>
@@ -73,5 +73,5 @@ const styles = StyleSheet.create({
     gap: 4,
   },
   rowWithButton: { paddingRight: 4 },
-  counts: { flex: 1, flexDirection: 'row', flexWrap: 'wrap', columnGap: 4 },
+  counts: { flex: 1, flexDirection: 'row', flexWrap: 'wrap', columnGap: 8 },
 });

@@ -30,7 +30,7 @@ const PAGES: { title: string; message: string; example: ReactNode }[] = [
   },
   {
     title: 'Every entry earns a star',
-    message: 'One star is already a success. On days when you have more to say, you earn more.',
+    message: 'One star is already a success. Write a little more, and more appear.',
     example: <RatingScale />,
   },
 ];

@@ -1,0 +1,77 @@
+import { useEffect, useEffectEvent, useRef } from 'react';
+import { useStore } from 'zustand';
+
+import { MAX_IMAGE_COUNT, MAX_IMAGE_EDGE_PX } from '@/constants/limits';
+import { isDiskFullError } from '@/services/files/fileStorage';
+import { scheduleImageDeletion } from '@/services/images/imageCleanup';
+import { storeImage } from '@/services/images/imageStorage';
+import { logError } from '@/services/logging';
+import type { EditorNoticeKind } from '@/types/editorNotice';
+
+import { useDiaryStorage } from './useDiaryStorage';
+import type { EntryEditor } from './useEntryEditor';
+import { useServices } from './useServices';
+
+export type ImageSource = 'library' | 'camera';
+
+/** Returns the function that adds photos from a source to the draft. */
+export function useEntryImages(
+  { store, restoresDraft }: EntryEditor,
+  setNotice: (notice: EditorNoticeKind | null) => void,
+): (source: ImageSource) => Promise<void> {
+  const storage = useDiaryStorage();
+  const { imagePicker, imageEncoder } = useServices();
+  const isReady = useStore(store, (state) => state.status === 'ready');
+  const expectsPendingImages = useRef(restoresDraft);
+
+  // One at a time, because a decoded camera photo takes tens of megabytes.
+  async function addImages(uris: string[]) {
+    const { resetCount } = store.getState();
+    const isSameContent = () => store.getState().resetCount === resetCount;
+    store.setState({ pendingImageCount: uris.length });
+    for (const [index, uri] of uris.entries()) {
+      try {
+        const image = await storeImage(
+          storage,
+          await imageEncoder.encodeJpeg(uri, MAX_IMAGE_EDGE_PX),
+        );
+        const { draft, updateDraft } = store.getState();
+        if (isSameContent()) updateDraft({ images: [...draft.images, image] });
+        else scheduleImageDeletion(storage, [image]);
+      } catch (error) {
+        logError(error);
+        setNotice(isDiskFullError(error) ? 'diskFull' : 'imageUnreadable');
+      }
+      if (isSameContent()) store.setState({ pendingImageCount: uris.length - index - 1 });
+      await imagePicker.releaseUri(uri).catch(logError);
+    }
+  }
+
+  const addPendingImages = useEffectEvent(async () =>
+    addImages(await imagePicker.getPendingUris()),
+  );
+  useEffect(() => {
+    if (!isReady || !expectsPendingImages.current) return;
+    expectsPendingImages.current = false;
+    addPendingImages().catch(logError);
+  }, [isReady]);
+
+  return async (source) => {
+    const { draft, flushDraft, updateDraft } = store.getState();
+    setNotice(null);
+    // Android can kill the app while the picker is open.
+    await flushDraft({ includesUnchanged: true });
+    try {
+      const result = await (source === 'camera'
+        ? imagePicker.takePhoto()
+        : imagePicker.pickFromLibrary(MAX_IMAGE_COUNT - draft.images.length));
+      if (result.kind === 'picked') await addImages(result.uris);
+      else setNotice(source === 'camera' ? 'cameraDenied' : 'libraryDenied');
+    } catch (error) {
+      logError(error);
+      setNotice(isDiskFullError(error) ? 'diskFull' : 'pickerFailed');
+    }
+    // Deletes the stored draft again if it is still unchanged.
+    updateDraft({});
+  };
+}
