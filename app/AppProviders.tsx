@@ -1,5 +1,5 @@
 import { StatusBar } from 'expo-status-bar';
-import { type PropsWithChildren, useMemo, useState } from 'react';
+import { type PropsWithChildren, useEffect, useMemo, useState } from 'react';
 import { StyleSheet, useColorScheme } from 'react-native';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { KeyboardProvider } from 'react-native-keyboard-controller';
@@ -18,6 +18,10 @@ export function AppProviders({ services, children }: PropsWithChildren<{ service
   const systemScheme = useColorScheme() === 'dark' ? 'dark' : 'light';
   const scheme = appearance.colorScheme === 'system' ? systemScheme : appearance.colorScheme;
   const theme = useMemo(() => buildTheme(appearance, scheme), [appearance, scheme]);
+  useEffect(
+    () => services.setNativeColorScheme(appearance.colorScheme),
+    [services, appearance.colorScheme],
+  );
 
   // Android keeps the app running when the user changes the region or the clock format.
   const [locale, setLocale] = useState(services.getLocale);

@@ -1,6 +1,6 @@
 import { getRandomValues } from 'expo-crypto';
 import * as SplashScreen from 'expo-splash-screen';
-import { Linking } from 'react-native';
+import { Appearance, Linking } from 'react-native';
 
 import { createDeviceDictation } from './dictation/deviceDictation';
 import { createDeviceEntrySharing } from './sharing/deviceEntrySharing';
@@ -31,6 +31,8 @@ export function createDeviceServices(): Services {
     // expo-crypto's getRandomBytes can fall back to Math.random; getRandomValues cannot.
     getRandomBytes: (byteCount) => getRandomValues(new Uint8Array(byteCount)),
     getLocale: getDeviceLocale,
+    setNativeColorScheme: (colorScheme) =>
+      Appearance.setColorScheme(colorScheme === 'system' ? 'unspecified' : colorScheme),
     hideSplashScreen: SplashScreen.hide,
     openSystemSettings: () => Linking.openSettings(),
     dateTimePicker: createDeviceDateTimePicker(),

@@ -1,3 +1,4 @@
+import type { AppearanceSettings } from '@/types/appearance';
 import type { Locale } from '@/types/locale';
 
 import type { Dictation } from './dictation/dictation';
@@ -27,6 +28,8 @@ export interface Services {
   /** Cryptographically secure. */
   getRandomBytes(byteCount: number): Bytes;
   getLocale(): Locale;
+  /** Applies to the keyboard, the system dialogs and the share sheet. */
+  setNativeColorScheme(colorScheme: AppearanceSettings['colorScheme']): void;
   hideSplashScreen(): void;
   openSystemSettings(): Promise<void>;
   dateTimePicker: DateTimePicker;

@@ -67,7 +67,12 @@ export function RootNavigator() {
         <Stack.Screen name="EditEntry" component={EditEntryScreen} />
         <Stack.Screen name="EntryDetail" component={EntryDetailScreen} />
         <Stack.Screen name="Search" component={SearchScreen} />
-        <Stack.Screen name="Calendar" component={CalendarScreen} />
+        {/* iOS 26 swipes back from anywhere, which would take the swipe to the previous month. */}
+        <Stack.Screen
+          name="Calendar"
+          component={CalendarScreen}
+          options={{ fullScreenGestureEnabled: false }}
+        />
         <Stack.Screen name="Appearance" component={AppearanceScreen} />
         <Stack.Screen name="About" component={AboutScreen} />
         <Stack.Screen name="Backup" component={BackupScreen} />

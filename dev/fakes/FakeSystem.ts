@@ -2,6 +2,7 @@ import type { Locale } from '@/types/locale';
 
 export class FakeSystem {
   locale: Locale = { languageTag: 'en-GB', firstWeekday: 1, uses24HourClock: true };
+  colorScheme = 'system';
   isSplashScreenVisible = true;
   openSettingsCallCount = 0;
 

@@ -28,6 +28,9 @@ export function createFakeServices(openSqlConnection: Services['openSqlConnectio
     files: new MemoryFileStorage(),
     getRandomBytes: (byteCount: number) => crypto.getRandomValues(new Uint8Array(byteCount)),
     getLocale: (): Locale => system.locale,
+    setNativeColorScheme: (colorScheme: string) => {
+      system.colorScheme = colorScheme;
+    },
     hideSplashScreen: () => system.hideSplashScreen(),
     openSystemSettings: () => system.openSettings(),
     dateTimePicker: new FakeDateTimePicker(),
