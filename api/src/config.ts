@@ -2,7 +2,7 @@ import { z } from 'zod';
 
 import { DEFAULT_LIMITS, type Limits } from './limits';
 
-export interface Config {
+interface Config {
   databaseUrl: string;
   databasePoolSize: number;
   host: string | undefined;
