@@ -8,6 +8,7 @@ import { useDictation } from '@/hooks/useDictation';
 import type { EntryEditor } from '@/hooks/useEntryEditor';
 import { useEntryImages } from '@/hooks/useEntryImages';
 import { useIsEditorCompact } from '@/hooks/useIsEditorCompact';
+import { useToastStore } from '@/store/toastStore';
 import type { EditorNoticeKind } from '@/types/editorNotice';
 
 import { DraftNotice } from './DraftNotice';
@@ -25,6 +26,7 @@ export function EditorCard({ editor }: { editor: EntryEditor }) {
   const isCompact = useIsEditorCompact();
   const isEmpty = useStore(store, (state) => state.status === 'ready' && state.draft.text === '');
   const resetCount = useStore(store, (state) => state.resetCount);
+  const hasToast = useToastStore((state) => state.toast !== null);
   const [guide, setGuide] = useState<Guide | null>(null);
   const [notice, setNotice] = useState<EditorNoticeKind | null>(null);
   const dictation = useDictation(store, setNotice);
@@ -38,6 +40,7 @@ export function EditorCard({ editor }: { editor: EntryEditor }) {
     setNotice(null);
   }
 
+  const hasRoomForGuides = !isCompact && !notice && !hasToast && dictation.status === 'idle';
   return (
     <Card style={styles.card}>
       <DraftNotice store={store} />
@@ -59,9 +62,7 @@ export function EditorCard({ editor }: { editor: EntryEditor }) {
             {notice && <ToolNotice kind={notice} onDismiss={() => setNotice(null)} />}
             <DraftPhotos store={store} />
             {dictation.status === 'listening' && <ListeningBar level={dictation.level} />}
-            {isEmpty && !isCompact && !notice && dictation.status === 'idle' && (
-              <GuideChips onSelect={setGuide} />
-            )}
+            {isEmpty && hasRoomForGuides && <GuideChips onSelect={setGuide} />}
           </ScrollView>
           <EditorStatus store={store} />
           <EditorToolbar store={store} dictation={dictation} onAddImages={addImages} />

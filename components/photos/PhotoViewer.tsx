@@ -49,7 +49,8 @@ function PhotoPager({ images, initialIndex, onClose }: PhotoViewerProps) {
                 <Animated.View style={[StyleSheet.absoluteFill, zoomStyle]}>
                   <Image
                     source={{ uri: files.getUri('images', image.localPath) }}
-                    alt={`Photo ${imageIndex + 1}`}
+                    accessible
+                    accessibilityLabel={`Photo ${imageIndex + 1}`}
                     contentFit="contain"
                     cachePolicy="memory"
                     allowDownscaling={false}

@@ -42,6 +42,8 @@ export function Overlay({ onDismiss, isActive = true, children }: PropsWithChild
   return (
     <Portal>
       <View
+        // PortalHost renders a list without keys, so closing one overlay would remount the others.
+        key={overlayId}
         aria-hidden={!isTopmost}
         collapsable={false}
         onAccessibilityEscape={onDismiss}

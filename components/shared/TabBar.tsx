@@ -31,7 +31,7 @@ export function TabBar({ selectedName, onSelect }: TabBarProps) {
         {
           backgroundColor: colors.surface,
           borderColor: colors.border,
-          paddingBottom: insets.bottom,
+          paddingBottom: Math.max(4, insets.bottom),
         },
       ]}
     >
