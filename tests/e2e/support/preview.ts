@@ -67,3 +67,11 @@ export async function saveEntryText(page: Page, text: string) {
   await getButton(page, 'Save').click();
   await getButton(page, 'Edit').waitFor();
 }
+
+/** Adds the files at `paths` to the open editor through the library picker. */
+export async function addPhotos(page: Page, paths: string[]) {
+  await getButton(page, 'Image').click();
+  const fileChooser = page.waitForEvent('filechooser');
+  await getButton(page, 'Choose from library').click();
+  await (await fileChooser).setFiles(paths);
+}
