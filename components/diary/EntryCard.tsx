@@ -8,7 +8,7 @@ import { ScalePressable } from '@/components/shared/ScalePressable';
 import { useLocale } from '@/hooks/useLocale';
 import type { DateKey, EntryPreview } from '@/types/entry';
 import { formatDate } from '@/utils/dateFormat';
-import { formatCount } from '@/utils/text';
+import { formatEntryLabel } from '@/utils/entryLabel';
 
 interface EntryCardProps {
   entry: EntryPreview;
@@ -20,7 +20,7 @@ export function EntryCard({ entry, onOpen }: EntryCardProps) {
   const { date, preview, rating, thumbnailPath } = entry;
   return (
     <ScalePressable
-      aria-label={`${formatDate(date, 'full', locale)}, ${formatCount(rating, 'star')}, ${preview}`}
+      aria-label={formatEntryLabel(entry, locale)}
       onPress={() => onOpen(date)}
     >
       <Card style={styles.card}>

@@ -1,0 +1,60 @@
+import { FlashList, type FlashListRef } from '@shopify/flash-list';
+import { useEffect, useRef } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+
+import { CARD_GAP, SCREEN_PADDING } from '@/constants/theme';
+import type { SearchMatch, SearchPage } from '@/services/entries/searchQueries';
+import type { DateKey } from '@/types/entry';
+import { formatCount } from '@/utils/text';
+
+import { ListHeading } from './ListHeading';
+import { SearchResultCard } from './SearchResultCard';
+
+interface SearchResultsProps {
+  page: SearchPage;
+  onOpen: (date: DateKey) => void;
+  onEndReached: () => void;
+}
+
+export function SearchResults({ page, onOpen, onEndReached }: SearchResultsProps) {
+  const insets = useSafeAreaInsets();
+  const listRef = useRef<FlashListRef<SearchMatch>>(null);
+  const searchKey = page.terms.join(' ');
+
+  // Scrolling instead of remounting lets each keystroke recycle the rows.
+  useEffect(() => listRef.current?.scrollToTop({ animated: false }), [searchKey]);
+
+  return (
+    <FlashList
+      ref={listRef}
+      testID="search-results"
+      data={page.matches}
+      renderItem={({ item }) => (
+        <View style={[styles.row, styles.spacedRow]}>
+          <SearchResultCard match={item} terms={page.terms} onOpen={onOpen} />
+        </View>
+      )}
+      keyExtractor={(match) => match.date}
+      maintainVisibleContentPosition={{ disabled: true }}
+      onEndReached={onEndReached}
+      onEndReachedThreshold={1}
+      keyboardDismissMode="on-drag"
+      keyboardShouldPersistTaps="handled"
+      contentContainerStyle={{ paddingBottom: insets.bottom }}
+      ListHeaderComponent={
+        <View aria-live="polite" style={styles.row}>
+          <ListHeading
+            title={`${formatCount(page.matchCount, 'entry', 'entries')} found`}
+            detail="Newest first"
+          />
+        </View>
+      }
+    />
+  );
+}
+
+const styles = StyleSheet.create({
+  row: { paddingHorizontal: SCREEN_PADDING },
+  spacedRow: { paddingBottom: CARD_GAP },
+});
