@@ -19,10 +19,7 @@ export function EntryCard({ entry, onOpen }: EntryCardProps) {
   const locale = useLocale();
   const { date, preview, rating, thumbnailPath } = entry;
   return (
-    <ScalePressable
-      aria-label={formatEntryLabel(entry, locale)}
-      onPress={() => onOpen(date)}
-    >
+    <ScalePressable aria-label={formatEntryLabel(entry, locale)} onPress={() => onOpen(date)}>
       <Card style={styles.card}>
         <View style={styles.date}>
           <AppText variant="overline" color="accent">

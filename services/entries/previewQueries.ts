@@ -68,12 +68,13 @@ export async function findOnThisDayEntry(
   today: DateKey,
 ): Promise<OnThisDayEntry | null> {
   const candidates = listOnThisDayCandidates(today, await listEntryYears(executor));
-  const [entry] = await executor.query<OnThisDayEntry>(
-    `SELECT previews.*, candidate.value ->> 'ageLabel' AS ageLabel
-     FROM json_each(?) AS candidate
-     JOIN (${SELECT_PREVIEWS}) AS previews ON previews.date = candidate.value ->> 'date'
-     ORDER BY candidate.key LIMIT 1`,
-    [JSON.stringify(candidates)],
+  const previews = await executor.query<EntryPreview>(
+    `${SELECT_PREVIEWS} WHERE date IN (${candidates.map(() => '?').join()})`,
+    candidates.map((candidate) => candidate.date),
   );
-  return entry ?? null;
+  for (const { date, ageLabel } of candidates) {
+    const preview = previews.find((row) => row.date === date);
+    if (preview) return { ...preview, ageLabel };
+  }
+  return null;
 }
