@@ -3,7 +3,7 @@ import { splitGraphemes } from './text';
 
 // In graphemes.
 const EXCERPT_LENGTH = 120;
-const LEADING_CONTEXT_LENGTH = 36;
+const CONTEXT_LENGTH = 36;
 
 export interface ExcerptSegment {
   text: string;
@@ -45,14 +45,20 @@ function findMatchedGraphemes(graphemes: string[], terms: string[]): boolean[] {
 
 /** Returns a range around `matchIndex` that starts and ends at a space where one is near. */
 function selectExcerptRange(graphemes: string[], matchIndex: number) {
-  const earliestStart = Math.max(0, matchIndex - LEADING_CONTEXT_LENGTH);
-  const leadingSpaceOffset = graphemes.slice(earliestStart, matchIndex).indexOf(' ');
+  // A match near the end leaves room for more of the text before it.
+  const earliestStart = Math.max(
+    0,
+    Math.min(matchIndex - CONTEXT_LENGTH, graphemes.length - EXCERPT_LENGTH),
+  );
+  const leadingSpaceOffset = graphemes
+    .slice(earliestStart, earliestStart + CONTEXT_LENGTH)
+    .indexOf(' ');
   const startIndex = earliestStart === 0 ? 0 : earliestStart + leadingSpaceOffset + 1;
 
   const latestEnd = startIndex + EXCERPT_LENGTH;
   if (latestEnd >= graphemes.length) return { startIndex, endIndex: graphemes.length };
   const trailingSpaceIndex = graphemes.lastIndexOf(' ', latestEnd);
-  const isSpaceNear = latestEnd - trailingSpaceIndex <= LEADING_CONTEXT_LENGTH;
+  const isSpaceNear = latestEnd - trailingSpaceIndex <= CONTEXT_LENGTH;
   return { startIndex, endIndex: isSpaceNear ? trailingSpaceIndex : latestEnd };
 }
 

@@ -1,4 +1,5 @@
 import { StyleSheet, View } from 'react-native';
+import { useSafeAreaFrame } from 'react-native-safe-area-context';
 
 import { AppText } from '@/components/shared/AppText';
 import { Card } from '@/components/shared/Card';
@@ -10,6 +11,9 @@ import type { DateKey, EntryPreview } from '@/types/entry';
 import { formatDate } from '@/utils/dateFormat';
 import { formatEntryLabel } from '@/utils/entryLabel';
 
+// Below this screen width, a thumbnail beside the text leaves it two words a line.
+const SIDE_THUMBNAIL_MIN_WIDTH = 360;
+
 interface EntryCardProps {
   entry: EntryPreview;
   onOpen: (date: DateKey) => void;
@@ -17,7 +21,11 @@ interface EntryCardProps {
 
 export function EntryCard({ entry, onOpen }: EntryCardProps) {
   const locale = useLocale();
+  const isNarrow = useSafeAreaFrame().width < SIDE_THUMBNAIL_MIN_WIDTH;
   const { date, preview, rating, thumbnailPath } = entry;
+  const thumbnail = thumbnailPath !== null && (
+    <Photo localPath={thumbnailPath} style={isNarrow ? styles.smallThumbnail : styles.thumbnail} />
+  );
   return (
     <ScalePressable aria-label={formatEntryLabel(entry, locale)} onPress={() => onOpen(date)}>
       <Card style={styles.card}>
@@ -26,12 +34,13 @@ export function EntryCard({ entry, onOpen }: EntryCardProps) {
             {formatDate(date, 'weekdayShort', locale)}
           </AppText>
           <AppText variant="subtitle">{Number(date.slice(8))}</AppText>
+          {isNarrow && thumbnail}
         </View>
         <View style={styles.body}>
           <AppText variant="entryPreview">{preview}</AppText>
           <RatingBadge rating={rating} />
         </View>
-        {thumbnailPath !== null && <Photo localPath={thumbnailPath} style={styles.thumbnail} />}
+        {!isNarrow && thumbnail}
       </Card>
     </ScalePressable>
   );
@@ -41,5 +50,6 @@ const styles = StyleSheet.create({
   card: { padding: 14, flexDirection: 'row', gap: 12 },
   date: { minWidth: 40, paddingTop: 2, alignItems: 'center' },
   body: { flex: 1, gap: 6 },
+  smallThumbnail: { width: 40, height: 40, marginTop: 6 },
   thumbnail: { width: 68, height: 68 },
 });

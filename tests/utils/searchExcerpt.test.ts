@@ -31,6 +31,12 @@ it('joins lines with one space', () => {
   expect(formatExcerpt('One.\n\nTwo.', 'two')).toBe('One. [Two].');
 });
 
+it('keeps a short entry whole when the match is its last word', () => {
+  expect(
+    formatExcerpt('I cooked the lentil soup from memory, and it tasted like home', 'home'),
+  ).toBe('I cooked the lentil soup from memory, and it tasted like [home]');
+});
+
 it('cuts a long entry at spaces around the first match', () => {
   const text = `${'before '.repeat(50)}piano${' after'.repeat(50)}`;
 
