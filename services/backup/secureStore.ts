@@ -1,1 +1,6 @@
-export type SecureStore = object;
+/** The iOS Keychain or the Android Keystore. A `key` has only letters, digits, `.`, `-` and `_`. */
+export interface SecureStore {
+  getItem(key: string): Promise<string | null>;
+  setItem(key: string, value: string): Promise<void>;
+  deleteItem(key: string): Promise<void>;
+}

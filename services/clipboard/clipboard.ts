@@ -1,1 +1,3 @@
-export type Clipboard = object;
+export interface Clipboard {
+  copyText(text: string): Promise<void>;
+}

@@ -1,5 +1,11 @@
+import { setStringAsync } from 'expo-clipboard';
+
 import type { Clipboard } from './clipboard';
 
 export function createDeviceClipboard(): Clipboard {
-  return {};
+  return {
+    async copyText(text) {
+      await setStringAsync(text);
+    },
+  };
 }

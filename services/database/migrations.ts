@@ -34,5 +34,25 @@ export const MIGRATIONS = [
     key TEXT PRIMARY KEY NOT NULL,
     value TEXT NOT NULL
   );
+
+  -- One row, incremented by every write to data that a backup holds.
+  CREATE TABLE change_counter (change_count INTEGER NOT NULL);
+  INSERT INTO change_counter VALUES (0);
+  CREATE TRIGGER count_entry_insert AFTER INSERT ON entries
+    BEGIN UPDATE change_counter SET change_count = change_count + 1; END;
+  CREATE TRIGGER count_entry_update AFTER UPDATE ON entries
+    BEGIN UPDATE change_counter SET change_count = change_count + 1; END;
+  CREATE TRIGGER count_entry_delete AFTER DELETE ON entries
+    BEGIN UPDATE change_counter SET change_count = change_count + 1; END;
+  CREATE TRIGGER count_setting_insert AFTER INSERT ON settings
+    WHEN new.key IN ('appearance', 'reminders', 'list')
+    BEGIN UPDATE change_counter SET change_count = change_count + 1; END;
+  CREATE TRIGGER count_setting_update AFTER UPDATE ON settings
+    WHEN new.key IN ('appearance', 'reminders', 'list')
+      AND json_remove(new.value, '$.scheduledIds') <> json_remove(old.value, '$.scheduledIds')
+    BEGIN UPDATE change_counter SET change_count = change_count + 1; END;
+
+  -- The entry dates in the last backup.
+  CREATE TABLE backed_up_dates (date TEXT PRIMARY KEY NOT NULL) WITHOUT ROWID;
   `,
 ];

@@ -1,0 +1,81 @@
+import { useEffect } from 'react';
+import { AccessibilityInfo } from 'react-native';
+
+import { Button } from '@/components/shared/Button';
+import type { IconName } from '@/components/shared/Icon';
+import { FAILURE_MESSAGES } from '@/constants/backupMessages';
+import type { BackupActions } from '@/hooks/useBackupActions';
+import type { BackupFailure } from '@/types/backup';
+
+import { PassphraseRecoveryForm } from './PassphraseRecoveryForm';
+import { ServerButton } from './ServerButton';
+import { StatusCard } from './StatusCard';
+
+interface Heading {
+  icon: IconName;
+  title: string;
+}
+
+const DEFAULT_HEADING: Heading = { icon: 'alert-circle-outline', title: 'Backup failed' };
+const HEADINGS: Partial<Record<BackupFailure, Heading>> = {
+  conflict: { icon: 'phone-portrait-outline', title: 'There is a newer backup' },
+  entriesLost: { icon: 'pause-circle-outline', title: 'Backup is paused' },
+  keyMissing: { icon: 'key-outline', title: 'Enter your passphrase' },
+  notFound: { icon: 'cloud-offline-outline', title: 'Backup not found' },
+};
+
+interface BackupFailureCardProps {
+  backupId: string;
+  failure: BackupFailure;
+  actions: BackupActions;
+  onOpenRestore: () => void;
+}
+
+function FailureActions({ backupId, failure, actions, onOpenRestore }: BackupFailureCardProps) {
+  switch (failure) {
+    case 'keyMissing':
+      return <PassphraseRecoveryForm backupId={backupId} />;
+    case 'conflict':
+      return (
+        <>
+          <ServerButton
+            label="Replace that backup"
+            variant="danger"
+            onPress={actions.confirmReplace}
+          />
+          <Button label="Start a new backup" variant="tinted" onPress={actions.openSetup} />
+        </>
+      );
+    case 'entriesLost':
+      return (
+        <>
+          <ServerButton label="Back up anyway" onPress={actions.backUpDespiteLoss} />
+          <Button label="Restore them" variant="tinted" onPress={onOpenRestore} />
+        </>
+      );
+    case 'notFound':
+      return (
+        <>
+          <ServerButton label="Start a new backup" onPress={actions.openSetup} />
+          <Button label="Retry" variant="tinted" onPress={actions.backUp} />
+        </>
+      );
+    default:
+      return <ServerButton label="Retry" onPress={actions.backUp} />;
+  }
+}
+
+export function BackupFailureCard(props: BackupFailureCardProps) {
+  const { icon, title } = HEADINGS[props.failure] ?? DEFAULT_HEADING;
+  const message = FAILURE_MESSAGES[props.failure];
+
+  useEffect(() => {
+    AccessibilityInfo.announceForAccessibility(`${title}. ${message}`);
+  }, [title, message]);
+
+  return (
+    <StatusCard icon={icon} title={title} message={message}>
+      <FailureActions {...props} />
+    </StatusCard>
+  );
+}

@@ -1,0 +1,16 @@
+import type { TransferProgress } from '@/types/backup';
+
+import type { DiaryStorage } from '../diaryStorage';
+import type { Services } from '../services';
+
+export interface BackupContext extends Pick<
+  Services,
+  'backupServer' | 'secureStore' | 'subtle' | 'getRandomBytes'
+> {
+  storage: DiaryStorage;
+}
+
+export interface TransferOptions {
+  signal?: AbortSignal;
+  onProgress?: (progress: TransferProgress) => void;
+}
