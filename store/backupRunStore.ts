@@ -47,7 +47,9 @@ export async function startBackup(
   await useBackupInfoStore.getState().load(context.storage.database).catch(logError);
   if (!isCurrent()) return;
   // On a full disk the failure could not be stored, and it must still be shown.
-  useBackupInfoStore.setState(({ value }) => ({ value: { ...value, failure } }));
+  if (failure !== 'cancelled') {
+    useBackupInfoStore.setState(({ value }) => ({ value: { ...value, failure } }));
+  }
   useBackupRunStore.setState({ run: null, progress: null });
 }
 
