@@ -23,7 +23,7 @@ export function SettingsScreen({ navigation }: TabScreenProps<'Settings'>) {
         <ListRow
           icon="color-palette"
           label="Appearance"
-          value={`${appearance.fontFamily} · ${getBackgroundName(appearance)}`}
+          description={`${appearance.fontFamily} · ${getBackgroundName(appearance)}`}
           onPress={() => navigation.navigate('Appearance')}
         />
         <SwitchRow

@@ -14,7 +14,9 @@ export function AppearancePreview() {
   const { colors } = useTheme();
   return (
     <View style={[styles.frame, { borderColor: colors.track }]}>
-      <Background />
+      <View style={styles.wallpaper}>
+        <Background />
+      </View>
       <Card style={styles.card}>
         <View style={styles.header}>
           <AppText
@@ -46,6 +48,8 @@ const styles = StyleSheet.create({
     justifyContent: 'center',
     overflow: 'hidden',
   },
+  // Shows a band above the bottom edge, where the illustrations have the most detail.
+  wallpaper: { position: 'absolute', top: 0, right: 0, bottom: '-60%', left: 0 },
   card: { paddingHorizontal: 14, paddingTop: 12, paddingBottom: 8, borderRadius: RADIUS.field },
   header: { flexDirection: 'row', alignItems: 'center', justifyContent: 'space-between' },
 });

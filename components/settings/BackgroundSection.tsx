@@ -9,10 +9,10 @@ import { useBackgroundChoice } from '@/hooks/useBackgroundChoice';
 import { useTheme } from '@/hooks/useTheme';
 import { getBackgroundFileName, getBackgroundName } from '@/utils/appearance';
 
-import { OptionGrid, OptionTile } from './OptionTiles';
+import { OptionTileGroup, OptionTile } from './OptionTiles';
 import { SectionCard } from './SectionCard';
 
-function TileBadge({ icon }: { icon: 'checkmark' | 'pencil' }) {
+function TileBadge({ icon }: { icon: 'checkmark' | 'swap-horizontal' }) {
   const { colors } = useTheme();
   return (
     <View style={[styles.badge, { backgroundColor: colors.accent }]}>
@@ -33,14 +33,14 @@ export function BackgroundSection() {
     return (
       <>
         <Photo localPath={photoFileName} style={StyleSheet.absoluteFill} />
-        <TileBadge icon="pencil" />
+        <TileBadge icon="swap-horizontal" />
       </>
     );
   }
 
   return (
     <SectionCard title="Background" value={selectedName}>
-      <OptionGrid label="Background">
+      <OptionTileGroup label="Background">
         {Object.entries(BUNDLED_BACKGROUNDS).map(([name, assets]) => (
           <OptionTile
             key={name}
@@ -74,7 +74,7 @@ export function BackgroundSection() {
         >
           <Icon name="ban-outline" color={selectedName === 'None' ? 'accent' : 'textSecondary'} />
         </OptionTile>
-      </OptionGrid>
+      </OptionTileGroup>
     </SectionCard>
   );
 }

@@ -5,7 +5,7 @@ import { useSetting } from '@/hooks/useSetting';
 import { useAppearanceStore } from '@/store/settingStores';
 import { appearanceSchema } from '@/types/appearance';
 
-import { OptionGrid, OptionTile } from './OptionTiles';
+import { OptionTileGroup, OptionTile } from './OptionTiles';
 import { SectionCard } from './SectionCard';
 
 const SPECIMEN_SIZE = { fontSize: 22, lineHeight: 34 };
@@ -20,7 +20,7 @@ export function FontSection() {
   const [appearance, updateAppearance] = useSetting(useAppearanceStore);
   return (
     <SectionCard title="Font">
-      <OptionGrid label="Font">
+      <OptionTileGroup label="Font">
         {appearanceSchema.shape.fontFamily.options.map((fontFamily) => (
           <OptionTile
             key={fontFamily}
@@ -44,7 +44,7 @@ export function FontSection() {
             </AppText>
           </OptionTile>
         ))}
-      </OptionGrid>
+      </OptionTileGroup>
       <SegmentedControl
         label="Text size"
         options={SIZE_OPTIONS}

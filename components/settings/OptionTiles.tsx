@@ -9,7 +9,7 @@ import { useTheme } from '@/hooks/useTheme';
 const TILE_MARGIN = 4;
 
 /** A radio group of `OptionTile`s, four to a row. */
-export function OptionGrid({ label, children }: PropsWithChildren<{ label: string }>) {
+export function OptionTileGroup({ label, children }: PropsWithChildren<{ label: string }>) {
   return (
     <View role="radiogroup" aria-label={label} style={styles.grid}>
       {children}

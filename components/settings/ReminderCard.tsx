@@ -28,7 +28,7 @@ export function ReminderCard() {
   const time = getReminderInstant(PICKER_DATE, settings.time);
 
   function getDescription() {
-    if (!settings.enabled) return 'A nudge on days you have not written';
+    if (!settings.enabled) return 'A gentle nudge to write';
     return problem ? 'Paused' : nextReminderLabel;
   }
 

@@ -1,5 +1,5 @@
 import { act, screen } from '@testing-library/react-native';
-import { Keyboard } from 'react-native';
+import { BackHandler, Keyboard, Platform } from 'react-native';
 
 import { DEVICE_SETTING } from '@/services/settings/settingDefinitions';
 import { readSetting, updateSetting } from '@/services/settings/settingsRepository';
@@ -212,6 +212,36 @@ describe('locking', () => {
     await leaveApp(60_000);
 
     expect(dismissKeyboard).toHaveBeenCalledTimes(1);
+  });
+
+  it('leaves no dictation running', async () => {
+    const { press, services } = await renderWithAppLock();
+    await press('Mic');
+    expect(services.dictation.isListening).toBe(true);
+
+    await setAppState('background');
+
+    expect(services.dictation.isListening).toBe(false);
+  });
+
+  it('hides an open sheet', async () => {
+    const { press } = await renderWithAppLock();
+    await press('Samples');
+
+    await leaveApp(60_000);
+
+    expect(listReachableButtons()).toEqual(['Unlock']);
+  });
+
+  it('closes the app on Android back instead of navigating the hidden screens', async () => {
+    const addListener = jest.spyOn(BackHandler, 'addEventListener');
+    const exitApp = jest.spyOn(BackHandler, 'exitApp').mockImplementation(() => undefined);
+    await renderWithAppLock('canceled');
+
+    // The latest listener receives the event first.
+    addListener.mock.lastCall[1]();
+
+    expect(exitApp).toHaveBeenCalledTimes(Platform.select({ ios: 0, android: 1 }));
   });
 
   it('is not bypassed by a tapped reminder', async () => {
