@@ -39,6 +39,7 @@ export function usePhotoViewerGestures({
   const zoomOffset = useSharedValue(NO_OFFSET);
   const stripX = useSharedValue(restingX);
   const stripY = useSharedValue(0);
+  const touchOrigin = useSharedValue(NO_OFFSET);
   const dragMode = useSharedValue<'pan' | 'page' | 'close'>('pan');
 
   useEffect(() => {
@@ -71,9 +72,11 @@ export function usePhotoViewerGestures({
 
   const drag = Gesture.Pan()
     .averageTouches(true)
-    .onStart(({ velocityX, velocityY, numberOfPointers }) => {
+    .onBegin(({ x, y }) => touchOrigin.set({ x, y }))
+    .onStart(({ x, y, numberOfPointers }) => {
+      const origin = touchOrigin.get();
       if (scale.get() > 1 || numberOfPointers > 1) dragMode.set('pan');
-      else dragMode.set(Math.abs(velocityX) >= Math.abs(velocityY) ? 'page' : 'close');
+      else dragMode.set(Math.abs(x - origin.x) >= Math.abs(y - origin.y) ? 'page' : 'close');
     })
     .onChange(({ changeX, changeY, translationX, translationY }) => {
       if (dragMode.get() === 'page') {
