@@ -38,6 +38,11 @@ export class SqlJsDatabase {
 
   /** Returns the committed content of the database file. */
   close(): Uint8Array | undefined {
+    try {
+      this.database?.exec('ROLLBACK');
+    } catch {
+      // No transaction is open.
+    }
     const bytes = this.database?.export() ?? this.fileBytes;
     this.database?.close();
     this.database = null;
