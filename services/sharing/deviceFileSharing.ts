@@ -1,5 +1,10 @@
+import { shareAsync } from 'expo-sharing';
+
 import type { FileSharing } from './fileSharing';
 
 export function createDeviceFileSharing(): FileSharing {
-  return {};
+  return {
+    shareFile: ({ uri, fileName, mimeType }) =>
+      shareAsync(uri, { mimeType, dialogTitle: fileName }),
+  };
 }

@@ -1,0 +1,28 @@
+import { Button } from '@/components/shared/Button';
+import type { ImportResult } from '@/types/transfer';
+import { formatCount } from '@/utils/text';
+
+import { OmissionList } from './OmissionList';
+import { StatusCard } from './StatusCard';
+
+interface ImportOutcomeProps {
+  result: ImportResult;
+  onOpenDiary: () => void;
+  onClose: () => void;
+}
+
+export function ImportOutcome({ result, onOpenDiary, onClose }: ImportOutcomeProps) {
+  const { entryCount, photoCount, omissions } = result;
+  const photoText = photoCount > 0 ? `, with ${formatCount(photoCount, 'photo')}` : '';
+  const summary = (
+    <StatusCard
+      icon="checkmark"
+      title={`${formatCount(entryCount, 'entry', 'entries')} added`}
+      message={`Your writing is in your diary${photoText}.`}
+    >
+      <Button label="Open Diary" onPress={onOpenDiary} />
+      <Button label="Done" variant="plain" isCompact onPress={onClose} />
+    </StatusCard>
+  );
+  return <OmissionList header={summary} omissions={omissions} />;
+}

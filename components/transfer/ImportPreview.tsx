@@ -1,0 +1,43 @@
+import { Button } from '@/components/shared/Button';
+import { Notice } from '@/components/shared/Notice';
+import { useLocale } from '@/hooks/useLocale';
+import type { PreparedImport } from '@/services/transfer/prepareImport';
+import { formatCount } from '@/utils/text';
+import { describeOmissions, describePlan } from '@/utils/transfer/importSummary';
+import { FORMAT_NAMES } from '@/utils/transfer/transferMessages';
+
+import { OmissionList } from './OmissionList';
+import { StatusCard } from './StatusCard';
+
+interface ImportPreviewProps {
+  preview: PreparedImport;
+  onConfirm: (preview: PreparedImport) => void;
+  onClose: () => void;
+}
+
+export function ImportPreview({ preview, onConfirm, onClose }: ImportPreviewProps) {
+  const locale = useLocale();
+  const { plan, format, document } = preview;
+  const hasEntries = plan.entries.length > 0;
+  const entryCountText = formatCount(plan.entries.length, 'entry', 'entries');
+  const lines = [`${FORMAT_NAMES[format]} · ${document.name}`, ...describePlan(plan, locale)];
+
+  const summary = (
+    <StatusCard
+      icon="document-text-outline"
+      title={hasEntries ? `${entryCountText} to add` : 'Nothing to add'}
+      message={lines.join('\n')}
+    >
+      {plan.omissions.length > 0 && (
+        <Notice icon="information-circle-outline" message={describeOmissions(plan.omissions)} />
+      )}
+      {hasEntries && <Button label={`Add ${entryCountText}`} onPress={() => onConfirm(preview)} />}
+      {hasEntries ? (
+        <Button label="Cancel" variant="plain" isCompact onPress={onClose} />
+      ) : (
+        <Button label="Done" variant="tinted" onPress={onClose} />
+      )}
+    </StatusCard>
+  );
+  return <OmissionList header={summary} omissions={plan.omissions} />;
+}

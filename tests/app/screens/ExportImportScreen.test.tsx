@@ -1,0 +1,185 @@
+import { screen } from '@testing-library/react-native';
+
+import { listEntryDates } from '@/services/entries/entryRepository';
+
+import { buildEntry } from '../../support/builders';
+import { captureLoggedErrors } from '../../support/loggedErrors';
+import { advanceTime, renderApp } from '../../support/renderApp';
+import { buildDayOneJson, buildZip, toBytes } from '../../support/transfer';
+
+const CSV = 'date,text\n2024-03-25,I rested.\n2024-04-02,I ran.';
+
+async function openScreen(entries = []) {
+  const app = await renderApp({ entries });
+  await app.press('Settings', 'tab');
+  await app.press('Export and import');
+  return app;
+}
+
+async function chooseFile(content, entries = []) {
+  const app = await openScreen(entries);
+  app.services.documentPicker.nextFile = { name: 'diary.csv', bytes: toBytes(content) };
+  await app.press('Import');
+  return app;
+}
+
+/** Starts an import that waits at its photo until `resume` is called. */
+async function startBlockedImport() {
+  const journal = buildDayOneJson([{ photos: [{ md5: 'aa' }] }]);
+  const app = await chooseFile(buildZip({ 'Journal.json': journal, 'photos/aa.jpeg': 'a' }));
+  let finishEncoding;
+  const encoding = new Promise((resolve) => (finishEncoding = resolve));
+  jest.spyOn(app.services.imageEncoder, 'encodeJpeg').mockReturnValue(encoding);
+  await app.press('Add 1 entry');
+  await screen.findByText('Photo 1 of 1');
+  const resume = async () => {
+    finishEncoding({ jpegBytes: Uint8Array.of(1), width: 1, height: 1 });
+    await advanceTime(100);
+  };
+  return { ...app, resume };
+}
+
+describe('export', () => {
+  it('is disabled in an empty diary', async () => {
+    await openScreen();
+
+    expect(await screen.findByRole('button', { name: 'Export everything as ZIP' })).toBeDisabled();
+    expect(screen.getByRole('button', { name: 'Export a year as PDF' })).toBeDisabled();
+  });
+
+  it('says that files are not encrypted', async () => {
+    await openScreen([buildEntry()]);
+
+    expect(await screen.findByText(/Exported files are not encrypted/)).toBeVisible();
+  });
+
+  it('shares the PDF of the chosen year', async () => {
+    const { press, services } = await openScreen([
+      buildEntry(),
+      buildEntry({ date: '2025-05-01' }),
+    ]);
+
+    await press('Export a year as PDF');
+    await press('2025', 'radio');
+    await press('Export 2025');
+
+    await screen.findByText('Your file is ready');
+    expect(services.fileSharing.sharedFiles).toMatchObject([
+      { uri: 'memory:///temporary/Hanamaru-2025.pdf', mimeType: 'application/pdf' },
+    ]);
+  });
+
+  it('shares the ZIP again after the share sheet failed', async () => {
+    captureLoggedErrors();
+    const { press, services } = await openScreen([buildEntry()]);
+    services.fileSharing.failsSharing = true;
+    await press('Export everything as ZIP');
+    await screen.findByText(/could not be shared/);
+
+    services.fileSharing.failsSharing = false;
+    await press('Save or share');
+
+    expect(services.fileSharing.sharedFiles).toMatchObject([
+      { fileName: 'Hanamaru-2027-01-21.zip', mimeType: 'application/zip' },
+    ]);
+  });
+
+  it('explains a full disk and succeeds on retry', async () => {
+    captureLoggedErrors();
+    const { press, services } = await openScreen([buildEntry()]);
+    services.files.isFull = true;
+    await press('Export everything as ZIP');
+    await screen.findByText(/out of space/);
+
+    services.files.isFull = false;
+    await press('Try again');
+
+    expect(await screen.findByText('Your file is ready')).toBeVisible();
+  });
+});
+
+describe('import', () => {
+  it('previews the count and the date range before anything changes', async () => {
+    const { database } = await chooseFile(CSV);
+
+    expect(await screen.findByText('2 entries to add')).toBeVisible();
+    expect(screen.getByText(/25 Mar 2024 – 2 Apr 2024/)).toBeVisible();
+    expect(await listEntryDates(database)).toEqual([]);
+  });
+
+  it('lists a left-out entry with its date and reason', async () => {
+    await chooseFile(CSV, [buildEntry({ date: '2024-03-25' })]);
+
+    expect(await screen.findByText('Date already has an entry')).toBeVisible();
+    expect(screen.getByText('25 March 2024')).toBeVisible();
+  });
+
+  it('shows the imported entries in Diary', async () => {
+    const { press } = await chooseFile(CSV);
+
+    await press('Add 2 entries');
+    await press('Open Diary');
+
+    expect(await screen.findByRole('button', { name: /2 April 2024.*I ran/ })).toBeVisible();
+  });
+
+  it('asks which day an ambiguous date is', async () => {
+    const { press, database } = await chooseFile('date,text\n03/04/2024,I rested.');
+
+    await press('4 March 2024');
+    await press('Add 1 entry');
+
+    await screen.findByText('1 entry added');
+    expect(await listEntryDates(database)).toEqual(['2024-03-04']);
+  });
+
+  it('says that a file is not UTF-8', async () => {
+    await chooseFile(Buffer.from('date,text\n2024-03-25,Café au lait', 'latin1'));
+
+    expect(await screen.findByText(/not UTF-8 text/)).toBeVisible();
+  });
+
+  it('returns to the menu when the picker is canceled', async () => {
+    const { press } = await openScreen();
+
+    await press('Import');
+
+    expect(await screen.findByRole('button', { name: 'Import' })).toBeVisible();
+  });
+
+  it.each([
+    ['Cancel', CSV],
+    ['Back', CSV],
+    ['Add 2 entries', CSV],
+    ['Close', 'not a diary'],
+  ])('has deleted its copy of the file after %s', async (buttonName, content) => {
+    const { press, services } = await chooseFile(content);
+    await screen.findByText(/to add|cannot be imported/);
+
+    await press(buttonName);
+    await advanceTime(1000);
+
+    expect(services.documentPicker.releasedNames).toEqual(['diary.csv']);
+  });
+
+  it('returns to the preview with no change after Cancel', async () => {
+    const { press, resume, database } = await startBlockedImport();
+
+    await press('Cancel');
+    await resume();
+
+    expect(await screen.findByText('1 entry to add')).toBeVisible();
+    expect(await listEntryDates(database)).toEqual([]);
+  });
+
+  it('stops with no change when the user confirms leaving', async () => {
+    const { press, resume, database } = await startBlockedImport();
+
+    await press('Back');
+    await press('Stop');
+    await resume();
+
+    expect(screen.getByText('Cancelled. Your diary has not changed.')).toBeVisible();
+    expect(await listEntryDates(database)).toEqual([]);
+  });
+});

@@ -1,0 +1,115 @@
+import { parse } from 'papaparse';
+import { z } from 'zod';
+
+import type { DateKey } from '@/types/entry';
+import type { SourceEntry, SourceFormat } from '@/types/transfer';
+import { createPreview, isBlank } from '@/utils/text';
+
+import { unescapeFormula } from './hanamaruFormat';
+import { convertHtmlToText } from './htmlToText';
+import { ImportError } from './importError';
+import { parseTimeCell } from './spreadsheetDate';
+
+const DELIMITERS = [',', ';', '\t', '|'];
+const HEADER_SEARCH_LENGTH = 20_000;
+// Normalized column names, in order of preference. Daylio has both full_date and a localized date.
+const DATE_COLUMNS = ['fulldate', 'entrydate', 'date'];
+const TEXT_COLUMNS = ['entrycontent', 'text', 'entry', 'note', 'content', 'notes'];
+const DEFAULT_TIME = '12:00:00';
+
+const timestampSchema = z.iso.datetime();
+
+export interface CsvLayout {
+  format: SourceFormat;
+  delimiter: string;
+  headerRowNumber: number;
+  columnNames: string[];
+  dateIndex: number;
+  /** A spreadsheet can have several text columns, such as both "entry" and "note". */
+  textIndexes: number[];
+}
+
+export interface CsvRow {
+  rowNumber: number;
+  cells: string[];
+}
+
+function normalizeColumnName(cell: string): string {
+  return cell.toLowerCase().replace(/[\s_"':*-]/g, '');
+}
+
+function findColumns(columnNames: string[], candidates: string[]): number[] {
+  return candidates.map((name) => columnNames.indexOf(name)).filter((index) => index >= 0);
+}
+
+function detectFormat(columnNames: string[]): SourceFormat {
+  const hasColumns = (...names: string[]) => names.every((name) => columnNames.includes(name));
+  if (hasColumns('fulldate', 'mood', 'note')) return 'daylio';
+  if (hasColumns('entrydate', 'entrycontent')) return 'presently';
+  return hasColumns('date', 'text', 'stars', 'words') ? 'hanamaru' : 'csv';
+}
+
+/** Finds the first row that names a date and a text column. `text` has LF line endings. */
+export function detectCsvLayout(text: string): CsvLayout | null {
+  const layouts = DELIMITERS.flatMap((delimiter) => {
+    const sample = text.slice(0, HEADER_SEARCH_LENGTH);
+    return parse<string[]>(sample, { delimiter, newline: '\n' }).data.flatMap((cells, index) => {
+      const columnNames = cells.map(normalizeColumnName);
+      const [dateIndex] = findColumns(columnNames, DATE_COLUMNS);
+      const textIndexes = findColumns(columnNames, TEXT_COLUMNS);
+      if (dateIndex === undefined || textIndexes.length === 0) return [];
+      const format = detectFormat(columnNames);
+      return { format, delimiter, headerRowNumber: index + 1, columnNames, dateIndex, textIndexes };
+    });
+  });
+  return layouts.sort((first, second) => first.headerRowNumber - second.headerRowNumber)[0] ?? null;
+}
+
+export function getDateCell({ cells }: CsvRow, layout: CsvLayout): string {
+  return cells[layout.dateIndex] ?? '';
+}
+
+/** False for the title, the header and its repetitions, and empty rows. */
+export function isEntryRow(row: CsvRow, layout: CsvLayout): boolean {
+  return (
+    row.rowNumber > layout.headerRowNumber &&
+    !row.cells.every(isBlank) &&
+    normalizeColumnName(getDateCell(row, layout)) !== layout.columnNames[layout.dateIndex]
+  );
+}
+
+/** Rejoins text in the last column that unquoted delimiters have split. */
+function mergeExtraCells({ cells, rowNumber }: CsvRow, layout: CsvLayout): string[] {
+  const lastIndex = layout.columnNames.length - 1;
+  if (cells.slice(lastIndex + 1).every(isBlank)) return cells;
+  if (!layout.textIndexes.includes(lastIndex)) throw new ImportError('extraColumns', rowNumber);
+  return [...cells.slice(0, lastIndex), cells.slice(lastIndex).join(layout.delimiter)];
+}
+
+function convertText(cell: string, format: SourceFormat): string {
+  if (format === 'daylio') return convertHtmlToText(cell);
+  return format === 'hanamaru' ? unescapeFormula(cell) : cell;
+}
+
+/** `date` is the resolved date cell, or null when it is unreadable. */
+export function parseCsvEntry(row: CsvRow, date: DateKey | null, layout: CsvLayout): SourceEntry {
+  const cells = mergeExtraCells(row, layout);
+  const getCell = (columnName: string) => cells[layout.columnNames.indexOf(columnName)] ?? '';
+  const bodies = layout.textIndexes.map((index) => convertText(cells[index] ?? '', layout.format));
+  const text = [getCell('notetitle'), getCell('title'), ...bodies]
+    .filter((part) => !isBlank(part))
+    .join('\n');
+  const photoNames = layout.format === 'hanamaru' ? getCell('photos').match(/\S+/g) : null;
+  const photos = (photoNames ?? []).map(() => ({ memberName: null }));
+  const dateCell = getDateCell(row, layout);
+  if (date === null) {
+    const quotedDate = isBlank(dateCell) ? '' : `: “${createPreview(dateCell)}”`;
+    return { date, location: `Row ${row.rowNumber}${quotedDate}`, text, photos };
+  }
+
+  const getTimestamp = (columnName: string) =>
+    layout.format === 'hanamaru' ? timestampSchema.safeParse(getCell(columnName)).data : undefined;
+  const time = parseTimeCell(getCell('time')) ?? parseTimeCell(dateCell) ?? DEFAULT_TIME;
+  const createdAt = getTimestamp('createdat') ?? new Date(`${date}T${time}`).toISOString();
+  return { date, text, photos, createdAt, updatedAt: getTimestamp('updatedat') ?? createdAt };
+}

@@ -1,0 +1,40 @@
+import { Parser } from 'htmlparser2';
+
+const BLOCK_TAGS = ['p', 'div', 'ul', 'ol', 'li', 'blockquote', 'h1', 'h2', 'h3', 'h4', 'h5', 'h6'];
+const INLINE_TAGS = ['br', 'b', 'i', 'u', 's', 'a', 'em', 'strong', 'strike', 'span', 'font'];
+
+// Notes from before Daylio had formatting are plain text, in which "<proud>" is not a tag.
+const LITERAL_BRACKET_PATTERN = new RegExp(
+  String.raw`<(?!/?(?:${[...BLOCK_TAGS, ...INLINE_TAGS].join('|')})(?:\s+[\w-]+=[^<>]*|\s*/?)>)`,
+  'gi',
+);
+
+/** Keeps line breaks and list markers, decodes entities and drops other formatting. */
+export function convertHtmlToText(html: string): string {
+  const parts: string[] = [];
+  // One element per open list: the next item's number, or null for a bulleted list.
+  const itemNumbers: (number | null)[] = [];
+  const endLine = () => {
+    if (parts.at(-1)?.endsWith('\n') === false) parts.push('\n');
+  };
+  const startItem = () => {
+    const itemNumber = itemNumbers.at(-1);
+    parts.push(itemNumber ? `${itemNumber}. ` : '• ');
+    if (itemNumber) itemNumbers[itemNumbers.length - 1] = itemNumber + 1;
+  };
+  const parser = new Parser({
+    onopentagname(name) {
+      if (BLOCK_TAGS.includes(name)) endLine();
+      if (name === 'br') parts.push('\n');
+      if (name === 'ul' || name === 'ol') itemNumbers.push(name === 'ol' ? 1 : null);
+      if (name === 'li') startItem();
+    },
+    onclosetag(name) {
+      if (BLOCK_TAGS.includes(name)) endLine();
+      if (name === 'ul' || name === 'ol') itemNumbers.pop();
+    },
+    ontext: (text) => parts.push(text),
+  });
+  parser.end(html.replace(LITERAL_BRACKET_PATTERN, '&lt;'));
+  return parts.join('').replaceAll('\u00a0', ' ').trim();
+}
