@@ -1,5 +1,4 @@
 import { parse } from 'papaparse';
-import { z } from 'zod';
 
 import type { DateKey } from '@/types/entry';
 import type { SourceEntry, SourceFormat } from '@/types/transfer';
@@ -8,16 +7,16 @@ import { createPreview, isBlank } from '@/utils/text';
 import { unescapeFormula } from './hanamaruFormat';
 import { convertHtmlToText } from './htmlToText';
 import { ImportError } from './importError';
-import { parseTimeCell } from './spreadsheetDate';
+import { parseDateCell, parseTimeCell, selectDate } from './spreadsheetDate';
+import { utcTimestampSchema } from './timestamp';
 
-const DELIMITERS = [',', ';', '\t', '|'];
+// In order of preference. Files typed by hand have a space after the separator.
+const DELIMITERS = [', ', '; ', ',', ';', '\t', '|'];
 const HEADER_SEARCH_LENGTH = 20_000;
 // Normalized column names, in order of preference. Daylio has both full_date and a localized date.
 const DATE_COLUMNS = ['fulldate', 'entrydate', 'date'];
 const TEXT_COLUMNS = ['entrycontent', 'text', 'entry', 'note', 'content', 'notes'];
 const DEFAULT_TIME = '12:00:00';
-
-const timestampSchema = z.iso.datetime();
 
 export interface CsvLayout {
   format: SourceFormat;
@@ -49,20 +48,34 @@ function detectFormat(columnNames: string[]): SourceFormat {
   return hasColumns('date', 'text', 'stars', 'words') ? 'hanamaru' : 'csv';
 }
 
-/** Finds the first row that names a date and a text column. `text` has LF line endings. */
+function findHeader(rows: string[][], delimiter: string): CsvLayout | null {
+  for (const [index, cells] of rows.entries()) {
+    const columnNames = cells.map(normalizeColumnName);
+    const [dateIndex] = findColumns(columnNames, DATE_COLUMNS);
+    const textIndexes = findColumns(columnNames, TEXT_COLUMNS);
+    if (dateIndex === undefined || textIndexes.length === 0) continue;
+    const format = detectFormat(columnNames);
+    return { format, delimiter, headerRowNumber: index + 1, columnNames, dateIndex, textIndexes };
+  }
+  return null;
+}
+
+/**
+ * Finds the row that names a date and a text column, with the delimiter that gives the most
+ * readable dates. `text` has LF line endings.
+ */
 export function detectCsvLayout(text: string): CsvLayout | null {
-  const layouts = DELIMITERS.flatMap((delimiter) => {
-    const sample = text.slice(0, HEADER_SEARCH_LENGTH);
-    return parse<string[]>(sample, { delimiter, newline: '\n' }).data.flatMap((cells, index) => {
-      const columnNames = cells.map(normalizeColumnName);
-      const [dateIndex] = findColumns(columnNames, DATE_COLUMNS);
-      const textIndexes = findColumns(columnNames, TEXT_COLUMNS);
-      if (dateIndex === undefined || textIndexes.length === 0) return [];
-      const format = detectFormat(columnNames);
-      return { format, delimiter, headerRowNumber: index + 1, columnNames, dateIndex, textIndexes };
-    });
+  const sample = text.slice(0, HEADER_SEARCH_LENGTH);
+  const candidates = DELIMITERS.flatMap((delimiter) => {
+    const rows = parse<string[]>(sample, { delimiter, newline: '\n' }).data;
+    const layout = findHeader(rows, delimiter);
+    if (!layout) return [];
+    const datedRows = rows.filter((cells) =>
+      selectDate(parseDateCell(cells[layout.dateIndex] ?? ''), 'dayFirst'),
+    );
+    return { layout, dateCount: datedRows.length };
   });
-  return layouts.sort((first, second) => first.headerRowNumber - second.headerRowNumber)[0] ?? null;
+  return candidates.sort((first, second) => second.dateCount - first.dateCount)[0]?.layout ?? null;
 }
 
 export function getDateCell({ cells }: CsvRow, layout: CsvLayout): string {
@@ -108,7 +121,9 @@ export function parseCsvEntry(row: CsvRow, date: DateKey | null, layout: CsvLayo
   }
 
   const getTimestamp = (columnName: string) =>
-    layout.format === 'hanamaru' ? timestampSchema.safeParse(getCell(columnName)).data : undefined;
+    layout.format === 'hanamaru'
+      ? utcTimestampSchema.safeParse(getCell(columnName)).data
+      : undefined;
   const time = parseTimeCell(getCell('time')) ?? parseTimeCell(dateCell) ?? DEFAULT_TIME;
   const createdAt = getTimestamp('createdat') ?? new Date(`${date}T${time}`).toISOString();
   return { date, text, photos, createdAt, updatedAt: getTimestamp('updatedat') ?? createdAt };

@@ -5,8 +5,7 @@ import type { SourceEntry } from '@/types/transfer';
 import { toDateKey } from '@/utils/dateKey';
 
 import { convertMarkdownToText } from './markdownToText';
-
-const timestampSchema = z.iso.datetime({ offset: true });
+import { offsetTimestampSchema } from './timestamp';
 
 const dayOneEntrySchema = z.object({
   creationDate: z.string().nullish(),
@@ -14,7 +13,7 @@ const dayOneEntrySchema = z.object({
   timeZone: z.string().nullish(),
   text: z.string().nullish(),
   photos: z
-    .array(z.object({ md5: z.string().nullish(), orderInEntry: z.number().nullish() }))
+    .array(z.object({ md5: z.string().nullish(), orderInEntry: z.coerce.number().catch(0) }))
     .nullish(),
 });
 
@@ -70,11 +69,11 @@ export function parseDayOneEntry(
   const entry = dayOneEntrySchema.parse(json);
   const text = convertMarkdownToText(entry.text ?? '');
   const photos = (entry.photos ?? [])
-    .sort((first, second) => (first.orderInEntry ?? 0) - (second.orderInEntry ?? 0))
+    .sort((first, second) => first.orderInEntry - second.orderInEntry)
     .map(({ md5 }) => ({ memberName: md5 ? findPhoto(md5) : null }));
-  const creationDate = timestampSchema.safeParse(entry.creationDate).data;
+  const creationDate = offsetTimestampSchema.safeParse(entry.creationDate).data;
   if (!creationDate) return { date: null, location: `Entry ${index + 1}`, text, photos };
-  const modifiedDate = timestampSchema.safeParse(entry.modifiedDate).data ?? creationDate;
+  const modifiedDate = offsetTimestampSchema.safeParse(entry.modifiedDate).data ?? creationDate;
   return {
     date: getEntryDate(creationDate, entry.timeZone),
     text,

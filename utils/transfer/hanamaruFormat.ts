@@ -6,6 +6,7 @@ import type { Entry } from '@/types/entry';
 import type { SourceEntry } from '@/types/transfer';
 
 import { ImportError } from './importError';
+import { utcTimestampSchema } from './timestamp';
 
 // Leading apostrophes match too, so that escaping is reversible for text such as '=1.
 const FORMULA_PATTERN = /^['\s]*[=+\-@]/;
@@ -25,8 +26,8 @@ const exportedEntrySchema = z.object({
   photos: z.array(
     z.object({ file: z.string(), width: z.int().positive(), height: z.int().positive() }),
   ),
-  createdAt: z.iso.datetime(),
-  updatedAt: z.iso.datetime(),
+  createdAt: utcTimestampSchema,
+  updatedAt: utcTimestampSchema,
 });
 const dateSchema = z.iso.date();
 

@@ -3,17 +3,21 @@ import { enUS } from 'date-fns/locale/en-US';
 
 import type { DateKey } from '@/types/entry';
 import type { DateOrder } from '@/types/transfer';
+import { addDaysToKey } from '@/utils/dateKey';
 
 const MIN_YEAR = 1900;
 // As in POSIX strptime, 69 is 1969 and 68 is 2068.
 const TWO_DIGIT_YEAR_PIVOT = 69;
 const MAX_CELL_LENGTH = 80;
+// A date cell without a date format is saved as the number of days since this date.
+const SERIAL_EPOCH = '1899-12-30';
 
 const TIME_PATTERN =
   /(?:^|[T\s,]+(?:at )?)(\d{1,2}):(\d\d)(?::(\d\d)(?:[.,]\d+)?)? ?(?:([ap])\.? ?m\.?)? ?(?:Z|UTC|GMT)? ?(?:[+-]\d\d?:?(?:\d\d)?)?$/i;
 const WEEKDAY_PATTERN = /^(?:mon|tue|wed|thu|fri|sat|sun)[a-z]*\.?,? /i;
 const YEAR_FIRST_PATTERN = /^(\d{4})[-/.年] ?(\d\d?)[-/.月] ?(\d\d?)[.日]?$/;
 const COMPACT_PATTERN = /^(\d{4})(\d\d)(\d\d)$/;
+const SERIAL_PATTERN = /^\d{5}(?:[.,]\d+)?$/;
 const YEAR_LAST_PATTERN = /^(\d\d?)[-/.] ?(\d\d?)[-/.] ?(\d{4}|\d\d)$/;
 const DAY_MONTH_NAME_PATTERN = /^(\d\d?)(?:st|nd|rd|th)?[-/. ]+([a-z]+)[-/., ]+(\d{4}|\d\d)$/i;
 const MONTH_NAME_DAY_PATTERN = /^([a-z]+)[-/. ]+(\d\d?)(?:st|nd|rd|th)?[-/, ]+(\d{4}|\d\d)$/i;
@@ -36,6 +40,7 @@ function getMonthNumber(monthName = ''): string {
 function parseUnambiguousDate(text: string): DateKey | null {
   const yearFirst = YEAR_FIRST_PATTERN.exec(text) ?? COMPACT_PATTERN.exec(text);
   if (yearFirst) return buildDateKey(yearFirst[1], yearFirst[2], yearFirst[3]);
+  if (SERIAL_PATTERN.test(text)) return addDaysToKey(SERIAL_EPOCH, parseInt(text, 10));
   const dayFirst = DAY_MONTH_NAME_PATTERN.exec(text);
   if (dayFirst) return buildDateKey(dayFirst[3], getMonthNumber(dayFirst[2]), dayFirst[1]);
   const monthFirst = MONTH_NAME_DAY_PATTERN.exec(text);

@@ -15,6 +15,8 @@ it.each([
   ['no final newline', CLEAN_CSV.trimEnd()],
   ['semicolons', CLEAN_CSV.replace(/,(?! )/g, ';')],
   ['tabs', CLEAN_CSV.replace(/,(?! )/g, '\t')],
+  ['a space after each comma', CLEAN_CSV.replace(/,(?! )/g, ', ')],
+  ['a space only in the header', CLEAN_CSV.replace('date,text', 'date, text')],
   ['header case and spaces', CLEAN_CSV.replace('date,text', ' Date , TEXT ')],
   ['empty rows', `\n,\n${CLEAN_CSV.replace('2024-03-26', ',\n\n2024-03-26')} \n`],
   ['a title', `My diary; 2024\nExported on Monday\n\n${CLEAN_CSV}`],

@@ -45,10 +45,14 @@ it.each([
   '31/31/2024',
   '25 Foo 2024',
   '0024-03-25',
-  '45376',
+  '2024',
   '25 March',
 ])('has no reading of "%s"', (cell) => {
   expect(parseDateCell(cell)).toEqual({ dayFirst: null, monthFirst: null });
+});
+
+it.each(['45376', '45376.88'])('reads the serial number %s', (cell) => {
+  expect(parseDateCell(cell).dayFirst).toBe('2024-03-25');
 });
 
 it.each([
