@@ -9,7 +9,7 @@ import { planReminders } from '@/utils/reminderPlan';
 import type { NotificationScheduler } from './notificationScheduler';
 
 /** Calls must not overlap. `time` is `HH:mm` and `weekdays` are ISO 8601. */
-export interface Reminders {
+interface Reminders {
   getPermission(): Promise<NotificationPermission>;
   requestPermission(): Promise<NotificationPermission>;
   listScheduledIds(): Promise<string[]>;

@@ -33,3 +33,19 @@ test('schedules reminders at the time chosen in the picker', async ({ page }) =>
 
   await expect(page.getByText('Next: tomorrow at 07:30')).toBeVisible();
 });
+
+test('applies the accent color to charts that were already on screen', async ({ page }) => {
+  const countShapes = (color: string) =>
+    page.locator(`svg [stroke="${color}" i], svg [fill="${color}" i]`).count();
+  await openTab(page, 'Stats');
+  await expect.poll(() => countShapes('#B5341C')).toBeGreaterThan(0);
+  await openTab(page, 'Settings');
+  await getButton(page, 'Appearance').click();
+
+  await page.getByRole('radio', { name: 'Accent colour, Teal' }).click();
+  await getButton(page, 'Back').click();
+  await openTab(page, 'Stats');
+
+  await expect.poll(() => countShapes('#0A6A69')).toBeGreaterThan(0);
+  expect(await countShapes('#B5341C')).toBe(0);
+});
