@@ -1,4 +1,4 @@
-import { fireEvent, screen } from '@testing-library/react-native';
+import { act, fireEvent, screen } from '@testing-library/react-native';
 import { Platform } from 'react-native';
 
 import { createDeviceDateTimePicker } from '@/services/dateTimePicker/deviceDateTimePicker';
@@ -22,8 +22,8 @@ async function openPicker() {
   await press(/^Date, /);
   const dialog = DateTimePickerAndroid.open.mock.lastCall?.[0];
   const android = {
-    confirm: async (value) => dialog.onValueChange({}, value),
-    cancel: async () => dialog.onDismiss(),
+    confirm: (value) => act(async () => dialog.onValueChange({}, value)),
+    cancel: () => act(async () => dialog.onDismiss()),
   };
   const ios = {
     async confirm(value) {
