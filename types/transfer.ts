@@ -71,5 +71,6 @@ export interface ImportResult {
 export interface TransferProgress {
   phase: 'file' | 'entries' | 'checks' | 'photos' | 'saving' | 'printing';
   completedCount: number;
+  /** 0 when the phase has no measurable progress. */
   totalCount: number;
 }

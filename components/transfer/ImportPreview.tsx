@@ -1,3 +1,6 @@
+import { StyleSheet, View } from 'react-native';
+
+import { AppText } from '@/components/shared/AppText';
 import { Button } from '@/components/shared/Button';
 import { Notice } from '@/components/shared/Notice';
 import { useLocale } from '@/hooks/useLocale';
@@ -20,14 +23,19 @@ export function ImportPreview({ preview, onConfirm, onClose }: ImportPreviewProp
   const { plan, format, document } = preview;
   const hasEntries = plan.entries.length > 0;
   const entryCountText = formatCount(plan.entries.length, 'entry', 'entries');
-  const lines = [`${FORMAT_NAMES[format]} · ${document.name}`, ...describePlan(plan, locale)];
 
   const summary = (
     <StatusCard
       icon="document-text-outline"
       title={hasEntries ? `${entryCountText} to add` : 'Nothing to add'}
-      message={lines.join('\n')}
+      message={`${FORMAT_NAMES[format]} · ${document.name}`}
     >
+      {describePlan(plan, locale).map(({ label, value }) => (
+        <View key={label} accessible style={styles.fact}>
+          <AppText color="textSecondary">{label}</AppText>
+          <AppText variant="label">{value}</AppText>
+        </View>
+      ))}
       {plan.omissions.length > 0 && (
         <Notice icon="information-circle-outline" message={describeOmissions(plan.omissions)} />
       )}
@@ -41,3 +49,13 @@ export function ImportPreview({ preview, onConfirm, onClose }: ImportPreviewProp
   );
   return <OmissionList header={summary} omissions={plan.omissions} />;
 }
+
+const styles = StyleSheet.create({
+  fact: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    justifyContent: 'space-between',
+    columnGap: 12,
+  },
+});

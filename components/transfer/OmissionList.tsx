@@ -129,7 +129,8 @@ const styles = StyleSheet.create({
   heading: { paddingTop: 16, paddingBottom: 12, gap: 2 },
   omission: { paddingVertical: 10 },
   groupGap: { paddingTop: CARD_GAP },
-  segment: { paddingHorizontal: 16, borderLeftWidth: 1, borderRightWidth: 1 },
+  // Segments overlap by 1 pt, so that rounding leaves no gap between them.
+  segment: { marginTop: -1, paddingHorizontal: 16, borderLeftWidth: 1, borderRightWidth: 1 },
   firstSegment: {
     borderTopWidth: 1,
     borderTopLeftRadius: RADIUS.card,

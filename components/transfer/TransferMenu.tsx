@@ -15,7 +15,7 @@ import { listEntryYears } from '@/services/entries/entryRepository';
 import { EncryptionNotice } from './EncryptionNotice';
 
 const IMPORT_SOURCES = [
-  { name: 'Day One', description: 'JSON export, with photos' },
+  { name: 'Day One', description: 'ZIP or JSON' },
   { name: 'Daylio, Presently', description: 'CSV export' },
   { name: 'Hanamaru', description: 'ZIP or CSV' },
   { name: 'A spreadsheet', description: 'CSV with date and text' },
@@ -33,13 +33,13 @@ function ExportCard({ years, onExportPdf, onExportZip }: ExportActions & { years
   const year = chosenYear ?? years[0];
   return (
     <Card>
-      <AppText role="heading" variant="cardTitle">
+      <AppText role="heading" variant="cardTitle" style={styles.exportTitle}>
         Take your diary with you
       </AppText>
       <ListRow
         icon="book"
         label="Export a year as PDF"
-        description="A book to print or keep, in your font and colour"
+        description="A book in your font and colour"
         isDisabled={year === undefined}
         onPress={() => setIsSheetOpen(true)}
       />
@@ -47,7 +47,7 @@ function ExportCard({ years, onExportPdf, onExportZip }: ExportActions & { years
       <ListRow
         icon="archive"
         label="Export everything as ZIP"
-        description="Every entry as JSON and CSV, and every photo"
+        description="JSON, CSV and all your photos"
         isDisabled={year === undefined}
         onPress={onExportZip}
       />
@@ -121,6 +121,7 @@ export function TransferMenu({ onImport, ...actions }: ExportActions & { onImpor
 }
 
 const styles = StyleSheet.create({
+  exportTitle: { marginBottom: 4 },
   notice: { marginTop: 4 },
   years: { flexDirection: 'row', flexWrap: 'wrap', columnGap: 8 },
   importCard: { gap: 16 },

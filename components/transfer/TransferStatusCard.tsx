@@ -1,6 +1,9 @@
+import { ActivityIndicator } from 'react-native';
+
 import { Button } from '@/components/shared/Button';
 import type { IconName } from '@/components/shared/Icon';
 import { ProgressBar } from '@/components/shared/ProgressBar';
+import { useTheme } from '@/hooks/useTheme';
 import type { TransferKind, TransferStatus } from '@/hooks/useTransferTask';
 import { describeProgress } from '@/utils/transfer/transferMessages';
 
@@ -29,6 +32,7 @@ interface TransferStatusCardProps {
 
 /** The progress or the failure of an export or import. */
 export function TransferStatusCard({ status, onCancel, onClose }: TransferStatusCardProps) {
+  const { colors } = useTheme();
   const { icon, title, failureTitle } = CONTENT[status.kind];
   if (status.state === 'failed') {
     const retryLabel = status.kind === 'read' ? 'Choose another file' : 'Try again';
@@ -46,10 +50,11 @@ export function TransferStatusCard({ status, onCancel, onClose }: TransferStatus
       title={title}
       message={progress ? describeProgress(progress) : 'Getting ready'}
     >
-      <ProgressBar
-        label={title}
-        fraction={progress ? progress.completedCount / progress.totalCount : 0}
-      />
+      {progress && progress.totalCount > 0 ? (
+        <ProgressBar label={title} fraction={progress.completedCount / progress.totalCount} />
+      ) : (
+        <ActivityIndicator aria-label={title} color={colors.accent} />
+      )}
       <Button label="Cancel" variant="tinted" isBusy={isCanceling} onPress={onCancel} />
     </StatusCard>
   );

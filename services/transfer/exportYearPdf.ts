@@ -72,7 +72,7 @@ export function exportYearPdf(options: YearPdfOptions, task: TransferTask): Prom
       const entries = await listYearEntries(storage, year);
       const { bookEntries, omittedPhotoCount } = await createBookEntries(options, entries, task);
 
-      await task.reportProgress({ phase: 'printing', completedCount: 1, totalCount: 1 });
+      await task.reportProgress({ phase: 'printing', completedCount: 0, totalCount: 0 });
       const font = DIARY_FONTS[appearance.fontFamily];
       const fonts = {
         regular: await pdfPrinter.readFontBase64(font.regular),

@@ -10,8 +10,9 @@ import { ImportError } from './importError';
 import { parseDateCell, parseTimeCell, selectDate } from './spreadsheetDate';
 import { utcTimestampSchema } from './timestamp';
 
-// In order of preference. Files typed by hand have a space after the separator.
-const DELIMITERS = [', ', '; ', ',', ';', '\t', '|'];
+const DELIMITERS = [',', ';', '\t', '|'];
+// Papa Parse recognizes a quoted cell after a space only when the space is part of the delimiter.
+const SPACED_DELIMITERS = [', ', '; '];
 const HEADER_SEARCH_LENGTH = 20_000;
 // Normalized column names, in order of preference. Daylio has both full_date and a localized date.
 const DATE_COLUMNS = ['fulldate', 'entrydate', 'date'];
@@ -21,6 +22,8 @@ const DEFAULT_TIME = '12:00:00';
 export interface CsvLayout {
   format: SourceFormat;
   delimiter: string;
+  /** The header has spaces after its delimiters, so leading spaces are not part of a text. */
+  isPadded: boolean;
   headerRowNumber: number;
   columnNames: string[];
   dateIndex: number;
@@ -55,27 +58,42 @@ function findHeader(rows: string[][], delimiter: string): CsvLayout | null {
     const textIndexes = findColumns(columnNames, TEXT_COLUMNS);
     if (dateIndex === undefined || textIndexes.length === 0) continue;
     const format = detectFormat(columnNames);
-    return { format, delimiter, headerRowNumber: index + 1, columnNames, dateIndex, textIndexes };
+    const isPadded = cells.slice(1).every((cell) => cell.startsWith(' '));
+    return {
+      format,
+      delimiter,
+      isPadded,
+      headerRowNumber: index + 1,
+      columnNames,
+      dateIndex,
+      textIndexes,
+    };
   }
   return null;
 }
 
 /**
  * Finds the row that names a date and a text column, with the delimiter that gives the most
- * readable dates. `text` has LF line endings.
+ * valid rows. `text` has LF line endings.
  */
 export function detectCsvLayout(text: string): CsvLayout | null {
   const sample = text.slice(0, HEADER_SEARCH_LENGTH);
-  const candidates = DELIMITERS.flatMap((delimiter) => {
+  const spacedDelimiters = SPACED_DELIMITERS.filter((spaced) => sample.includes(`${spaced}"`));
+  const candidates = [...spacedDelimiters, ...DELIMITERS].flatMap((delimiter) => {
     const rows = parse<string[]>(sample, { delimiter, newline: '\n' }).data;
     const layout = findHeader(rows, delimiter);
     if (!layout) return [];
-    const datedRows = rows.filter((cells) =>
-      selectDate(parseDateCell(cells[layout.dateIndex] ?? ''), 'dayFirst'),
+    const validRows = rows.filter(
+      (cells) =>
+        cells.length === layout.columnNames.length &&
+        selectDate(parseDateCell(cells[layout.dateIndex] ?? ''), 'dayFirst'),
     );
-    return { layout, dateCount: datedRows.length };
+    return { layout, validRowCount: validRows.length };
   });
-  return candidates.sort((first, second) => second.dateCount - first.dateCount)[0]?.layout ?? null;
+  return (
+    candidates.sort((first, second) => second.validRowCount - first.validRowCount)[0]?.layout ??
+    null
+  );
 }
 
 export function getDateCell({ cells }: CsvRow, layout: CsvLayout): string {
@@ -106,7 +124,8 @@ function convertText(cell: string, format: SourceFormat): string {
 
 /** `date` is the resolved date cell, or null when it is unreadable. */
 export function parseCsvEntry(row: CsvRow, date: DateKey | null, layout: CsvLayout): SourceEntry {
-  const cells = mergeExtraCells(row, layout);
+  const mergedCells = mergeExtraCells(row, layout);
+  const cells = layout.isPadded ? mergedCells.map((cell) => cell.trimStart()) : mergedCells;
   const getCell = (columnName: string) => cells[layout.columnNames.indexOf(columnName)] ?? '';
   const bodies = layout.textIndexes.map((index) => convertText(cells[index] ?? '', layout.format));
   const text = [getCell('notetitle'), getCell('title'), ...bodies]

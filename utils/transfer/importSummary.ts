@@ -1,19 +1,23 @@
 import type { Locale } from '@/types/locale';
 import type { ImportPlan, Omission } from '@/types/transfer';
 import { formatDate } from '@/utils/dateFormat';
-import { formatCount } from '@/utils/text';
+import { formatCount, formatInteger } from '@/utils/text';
 
 import { countPhotos } from './importPlan';
 
-/** Returns a line each for the date range, the photos and the joined days, where there are any. */
-export function describePlan({ entries, joinedDayCount }: ImportPlan, locale: Locale): string[] {
+/** Returns the date range, the photo count and the joined day count, where there are any. */
+export function describePlan({ entries, joinedDayCount }: ImportPlan, locale: Locale) {
   const rangeEnds = entries.filter((_, index) => index === 0 || index === entries.length - 1);
+  const dateRange = rangeEnds.map((entry) => formatDate(entry.date, 'medium', locale)).join(' – ');
   const photoCount = countPhotos(entries);
   return [
-    rangeEnds.map((entry) => formatDate(entry.date, 'medium', locale)).join(' – '),
-    photoCount > 0 ? `With ${formatCount(photoCount, 'photo')}` : '',
-    joinedDayCount > 0 ? `Entries are joined on ${formatCount(joinedDayCount, 'day')}` : '',
-  ].filter((line) => line !== '');
+    { label: 'Dates', value: dateRange },
+    { label: 'Photos', value: photoCount > 0 ? formatInteger(photoCount) : '' },
+    {
+      label: 'Days with joined entries',
+      value: joinedDayCount > 0 ? formatInteger(joinedDayCount) : '',
+    },
+  ].filter(({ value }) => value !== '');
 }
 
 export function describeOmissions(omissions: Omission[]): string {

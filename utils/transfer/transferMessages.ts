@@ -25,7 +25,7 @@ export const FORMAT_NAMES: Record<SourceFormat, string> = {
 export const OMISSION_MESSAGES: Record<OmissionReason, { title: string; explanation: string }> = {
   unreadableDate: {
     title: 'Date could not be read',
-    explanation: 'Left out. Write the date like 2024-03-25, then import again.',
+    explanation: 'Left out. Correct the date in the file, then import again.',
   },
   futureDate: {
     title: 'Date is in the future',
@@ -45,7 +45,7 @@ export const OMISSION_MESSAGES: Record<OmissionReason, { title: string; explanat
   },
   missingPhotos: {
     title: 'Photos not available',
-    explanation: `They are not in this file, or are over ${MAX_PHOTO_BYTES / MEGABYTE} MB each. Photos come with a ZIP export.`,
+    explanation: `They are not in this file, or are over ${MAX_PHOTO_BYTES / MEGABYTE}\u00a0MB each. Photos come with a ZIP export.`,
   },
   unreadablePhotos: {
     title: 'Photos could not be opened',

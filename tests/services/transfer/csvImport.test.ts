@@ -16,6 +16,7 @@ it.each([
   ['semicolons', CLEAN_CSV.replace(/,(?! )/g, ';')],
   ['tabs', CLEAN_CSV.replace(/,(?! )/g, '\t')],
   ['a space after each comma', CLEAN_CSV.replace(/,(?! )/g, ', ')],
+  ['a space before each unquoted cell', CLEAN_CSV.replace(/,(?![ "])/g, ', ')],
   ['a space only in the header', CLEAN_CSV.replace('date,text', 'date, text')],
   ['header case and spaces', CLEAN_CSV.replace('date,text', ' Date , TEXT ')],
   ['empty rows', `\n,\n${CLEAN_CSV.replace('2024-03-26', ',\n\n2024-03-26')} \n`],
