@@ -13,7 +13,10 @@ import { useServices } from './useServices';
 import { useTheme } from './useTheme';
 import type { TransferRunner } from './useTransferTask';
 
-/** Writes an export and opens the share sheet. `file` stays available until `close`. */
+/**
+ * Writes an export, which stays in `file` until `close`. Sharing waits for a press: an export can
+ * finish while the app is locked, and on Android the share sheet would open above the lock screen.
+ */
 export function useDiaryExport(runner: TransferRunner) {
   const storage = useDiaryStorage();
   const { imageEncoder, pdfPrinter, fileSharing } = useServices();
@@ -35,9 +38,7 @@ export function useDiaryExport(runner: TransferRunner) {
     writeFile: (task: TransferTask) => Promise<ExportedFile>,
   ) {
     const exportedFile = await runner.run(kind, writeFile, () => runExport(kind, writeFile));
-    if (!exportedFile) return;
-    setFile(exportedFile);
-    await shareFile(exportedFile);
+    if (exportedFile) setFile(exportedFile);
   }
 
   return {

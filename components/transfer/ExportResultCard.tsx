@@ -1,10 +1,10 @@
 import { Button } from '@/components/shared/Button';
 import { Notice } from '@/components/shared/Notice';
+import { StatusCard } from '@/components/shared/StatusCard';
 import type { ExportedFile } from '@/services/transfer/exportFile';
 import { formatCount } from '@/utils/text';
 
 import { EncryptionNotice } from './EncryptionNotice';
-import { StatusCard } from './StatusCard';
 
 interface ExportResultCardProps {
   file: ExportedFile;

@@ -1,9 +1,9 @@
 import { Button } from '@/components/shared/Button';
+import { StatusCard } from '@/components/shared/StatusCard';
 import type { ImportResult } from '@/types/transfer';
 import { formatCount } from '@/utils/text';
 
 import { OmissionList } from './OmissionList';
-import { StatusCard } from './StatusCard';
 
 interface ImportOutcomeProps {
   result: ImportResult;

@@ -3,6 +3,7 @@ import { StyleSheet, View } from 'react-native';
 import { AppText } from '@/components/shared/AppText';
 import { Button } from '@/components/shared/Button';
 import { Notice } from '@/components/shared/Notice';
+import { StatusCard } from '@/components/shared/StatusCard';
 import { useLocale } from '@/hooks/useLocale';
 import type { PreparedImport } from '@/services/transfer/prepareImport';
 import { formatCount } from '@/utils/text';
@@ -10,7 +11,6 @@ import { describeOmissions, describePlan } from '@/utils/transfer/importSummary'
 import { FORMAT_NAMES } from '@/utils/transfer/transferMessages';
 
 import { OmissionList } from './OmissionList';
-import { StatusCard } from './StatusCard';
 
 interface ImportPreviewProps {
   preview: PreparedImport;

@@ -3,11 +3,10 @@ import { ActivityIndicator } from 'react-native';
 import { Button } from '@/components/shared/Button';
 import type { IconName } from '@/components/shared/Icon';
 import { ProgressBar } from '@/components/shared/ProgressBar';
+import { StatusCard } from '@/components/shared/StatusCard';
 import { useTheme } from '@/hooks/useTheme';
 import type { TransferKind, TransferStatus } from '@/hooks/useTransferTask';
 import { describeProgress } from '@/utils/transfer/transferMessages';
-
-import { StatusCard } from './StatusCard';
 
 const CONTENT: Record<TransferKind, { icon: IconName; title: string; failureTitle: string }> = {
   pdf: { icon: 'book-outline', title: 'Making your book…', failureTitle: 'The PDF was not made' },

@@ -62,11 +62,20 @@ describe('export', () => {
     await press('Export a year as PDF');
     await press('2025', 'radio');
     await press('Export 2025');
+    await press('Save or share');
 
-    await screen.findByText('Your file is ready');
     expect(services.fileSharing.sharedFiles).toMatchObject([
       { uri: 'memory:///temporary/Hanamaru-2025.pdf', mimeType: 'application/pdf' },
     ]);
+  });
+
+  it('opens no share sheet without a press', async () => {
+    const { press, services } = await openScreen([buildEntry()]);
+
+    await press('Export everything as ZIP');
+
+    await screen.findByText('Your file is ready');
+    expect(services.fileSharing.sharedFiles).toEqual([]);
   });
 
   it('shares the ZIP again after the share sheet failed', async () => {
@@ -74,6 +83,7 @@ describe('export', () => {
     const { press, services } = await openScreen([buildEntry()]);
     services.fileSharing.failsSharing = true;
     await press('Export everything as ZIP');
+    await press('Save or share');
     await screen.findByText(/could not be shared/);
 
     services.fileSharing.failsSharing = false;

@@ -15,9 +15,10 @@ export async function chooseImportFile(page: Page, name: string, content: string
   await (await chooser).setFiles({ name, mimeType: 'application/octet-stream', buffer });
 }
 
-/** Presses the button and returns the file that it downloads. */
+/** Starts an export with the named button and returns the downloaded file. */
 export async function downloadExport(page: Page, buttonName: string) {
   const download = page.waitForEvent('download');
   await getButton(page, buttonName).click();
+  await getButton(page, 'Save or share').click();
   return Buffer.concat(await (await (await download).createReadStream()).toArray());
 }

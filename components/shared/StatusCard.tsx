@@ -12,7 +12,7 @@ interface StatusCardProps {
   message: string;
 }
 
-/** One step of an export or import. `title` is announced to screen readers. */
+/** One step of a longer operation. `title` is announced to screen readers. */
 export function StatusCard({ icon, title, message, children }: PropsWithChildren<StatusCardProps>) {
   useEffect(() => {
     AccessibilityInfo.announceForAccessibility(title);
@@ -36,5 +36,5 @@ export function StatusCard({ icon, title, message, children }: PropsWithChildren
 
 const styles = StyleSheet.create({
   card: { padding: 20, paddingTop: 28, gap: 12 },
-  texts: { gap: 4, marginBottom: 4 },
+  texts: { gap: 4, marginTop: -4, marginBottom: 2 },
 });
