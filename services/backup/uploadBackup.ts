@@ -1,30 +1,19 @@
 import type { BackupFailure } from '@/types/backup';
-import { BACKUP_SCHEMA_VERSION, type BackupDocument } from '@/types/backupDocument';
+import type { BackupDocument } from '@/types/backupDocument';
 import { getDocumentFiles, omitDocumentFiles } from '@/utils/backupDocument';
 import { isOwnRevision, needsLossConfirmation } from '@/utils/backupRules';
 
-import type { SqlExecutor } from '../database/sqlConnection';
-import { ALL_DATES, listEntries } from '../entries/entryRepository';
 import { logError } from '../logging';
-import {
-  APPEARANCE_SETTING,
-  BACKUP_SETTING,
-  LIST_SETTING,
-  REMINDER_SETTING,
-} from '../settings/settingDefinitions';
+import { BACKUP_SETTING } from '../settings/settingDefinitions';
 import { readSetting, updateSetting } from '../settings/settingsRepository';
 import { type BackupApi, createBackupApi } from './backupApi';
 import type { BackupContext, TransferOptions } from './backupContext';
 import { BackupError, hasFailure, reportFailure } from './backupError';
-import {
-  countLostEntries,
-  readChangeCount,
-  recordFailure,
-  replaceBackupState,
-} from './backupState';
+import { recordFailure, replaceBackupState } from './backupState';
 import { encryptDocument } from './documentEncryption';
 import { type BackupKey, encryptObject } from './encryption';
 import { loadBackupKey } from './keyStorage';
+import { readSnapshot } from './snapshot';
 import { transferFiles } from './transferFiles';
 
 export interface BackupOptions extends TransferOptions {
@@ -38,23 +27,6 @@ interface Upload extends TransferOptions {
   api: BackupApi;
   document: BackupDocument;
   changeCount: number;
-}
-
-async function readSnapshot(transaction: SqlExecutor) {
-  const { enabled, time, weekdays } = await readSetting(transaction, REMINDER_SETTING);
-  const document: BackupDocument = {
-    schemaVersion: BACKUP_SCHEMA_VERSION,
-    createdAt: new Date().toISOString(),
-    entries: await listEntries(transaction, ALL_DATES),
-    appearance: await readSetting(transaction, APPEARANCE_SETTING),
-    reminders: { enabled, time, weekdays },
-    list: await readSetting(transaction, LIST_SETTING),
-  };
-  return {
-    document,
-    changeCount: await readChangeCount(transaction),
-    lostEntryCount: await countLostEntries(transaction),
-  };
 }
 
 /** Uploads the files that the server lacks. Returns the names of those that the phone lacks too. */

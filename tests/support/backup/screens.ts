@@ -6,6 +6,7 @@ import { DEVICE_SETTING } from '@/services/settings/settingDefinitions';
 import { updateSetting } from '@/services/settings/settingsRepository';
 
 import { advanceTime, launchApp, type TestApp } from '../renderApp';
+import { waitForImageDeletion } from '../testServices';
 import { createBackedUpPhone } from './phones';
 
 const POLL_INTERVAL_MS = 10;
@@ -36,6 +37,7 @@ export async function renderBackedUpApp(services, entries, prepare?) {
   const { phone, credentials } = await createBackedUpPhone(services, entries);
   await updateSetting(phone.storage.database, DEVICE_SETTING, { onboarded: true });
   await prepare?.(phone, credentials);
+  await waitForImageDeletion(phone.storage);
   return { app: await launchApp(services), credentials };
 }
 
