@@ -13,7 +13,7 @@ export const FAILURE_MESSAGES: Record<BackupFailure, string> = {
   incorrectCredentials: 'Backup ID or passphrase is incorrect',
   keyMissing: 'This phone needs your passphrase again to keep backing up. Your entries are safe.',
   conflict:
-    'Another phone has saved a newer backup with this ID. You can replace it with the diary on this phone, or start a new backup.',
+    'Another phone has saved a newer backup with this ID. Start a new backup to keep both, or replace it with the diary on this phone.',
   filesMissing: 'Some photos did not reach the backup server. Please try again.',
   entriesLost:
     'Your backup has entries that are no longer on this phone. If you back up now, they leave the backup too.',

@@ -38,12 +38,8 @@ function FailureActions({ backupId, failure, actions, onOpenRestore }: BackupFai
     case 'conflict':
       return (
         <>
-          <ServerButton
-            label="Replace that backup"
-            variant="danger"
-            onPress={actions.confirmReplace}
-          />
-          <Button label="Start a new backup" variant="tinted" onPress={actions.openSetup} />
+          <ServerButton label="Start a new backup" onPress={actions.openSetup} />
+<Button label="Replace that backup" variant="danger" onPress={actions.confirmReplace} />
         </>
       );
     case 'entriesLost':

@@ -2,7 +2,7 @@ import { StyleSheet } from 'react-native';
 
 import { Card } from '@/components/shared/Card';
 import { Notice } from '@/components/shared/Notice';
-import { CARD_GAP, RADIUS, SCREEN_PADDING } from '@/constants/theme';
+import { RADIUS } from '@/constants/theme';
 import { useEntryQuery } from '@/hooks/useEntryQuery';
 import { useServices } from '@/hooks/useServices';
 import { useSetting } from '@/hooks/useSetting';
@@ -12,7 +12,7 @@ import { useBackupInfoStore } from '@/store/settingStores';
 import { type BackupNoticeKind, decideBackupNotice } from '@/utils/backupRules';
 
 const MESSAGES: Record<BackupNoticeKind, string> = {
-  suggestion: 'Your diary is growing. A backup keeps it safe if you lose or change your phone.',
+  suggestion: 'Your diary is growing. A backup keeps it safe if you change or lose your phone.',
   paused: 'Automatic backup is paused and needs a decision from you.',
   failing: 'Backups have not worked for a week, so your latest entries are only on this phone.',
 };
@@ -41,8 +41,6 @@ export function BackupNotice({ onOpenBackup }: { onOpenBackup: () => void }) {
 const styles = StyleSheet.create({
   card: {
     padding: 0,
-    marginHorizontal: SCREEN_PADDING,
-    marginBottom: CARD_GAP,
     borderRadius: RADIUS.field + 1,
   },
 });

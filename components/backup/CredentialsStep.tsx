@@ -31,7 +31,7 @@ export function CredentialsStep(props: CredentialsStepProps) {
     <StatusCard
       icon="create-outline"
       title="Note these down"
-      message="Keep them somewhere other than this phone. The passphrase is shown only this once."
+      message="Keep them somewhere off this phone. The passphrase is shown only now."
     >
       <CopyableValue label="Backup ID" value={formatBackupId(backupId)} />
       <CopyableValue label="Passphrase" value={passphrase} />

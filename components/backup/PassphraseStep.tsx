@@ -63,14 +63,14 @@ export function PassphraseStep({ isBusy, failure, onSubmit }: PassphraseStepProp
         <>
           <CopyableValue label="Passphrase" value={suggestion} />
           <AppText variant="caption" color="textSecondary">
-            Made just for you: hard to guess and easy to write down.
+            Hard to guess and easy to write down.
           </AppText>
         </>
       ) : (
         <>
           <PassphraseField
             label="Passphrase"
-            hint={`At least ${MIN_PASSPHRASE_LENGTH} characters. A few unrelated words work well.`}
+            hint={`At least ${MIN_PASSPHRASE_LENGTH} characters, such as a few words`}
             error={
               visibleValidation === 'tooShort'
                 ? `Use at least ${MIN_PASSPHRASE_LENGTH} characters.`

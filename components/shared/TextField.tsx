@@ -3,6 +3,7 @@ import { AccessibilityInfo, StyleSheet, TextInput, type TextInputProps, View } f
 
 import { BUTTON_HEIGHT, RADIUS } from '@/constants/theme';
 import { useTheme } from '@/hooks/useTheme';
+import { applyOpacity } from '@/utils/color';
 
 import { AppText } from './AppText';
 import { IconButton } from './IconButton';
@@ -20,7 +21,7 @@ export function TextField({ label, hint, error, secureTextEntry, ...inputProps }
   const { colors, textStyles, scheme } = useTheme();
   const [isFocused, setIsFocused] = useState(false);
   const [isRevealed, setIsRevealed] = useState(false);
-  const validBorderColor = isFocused ? colors.accent : colors.track;
+  const validBorderColor = isFocused ? colors.accent : applyOpacity(colors.textSecondary, 0.7);
   const { fontFamily, color } = textStyles.body;
 
   useEffect(() => {
