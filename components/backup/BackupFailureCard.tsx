@@ -39,7 +39,7 @@ function FailureActions({ backupId, failure, actions, onOpenRestore }: BackupFai
       return (
         <>
           <ServerButton label="Start a new backup" onPress={actions.openSetup} />
-<Button label="Replace that backup" variant="danger" onPress={actions.confirmReplace} />
+          <Button label="Replace that backup" variant="danger" onPress={actions.confirmReplace} />
         </>
       );
     case 'entriesLost':

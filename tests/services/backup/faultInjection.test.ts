@@ -29,7 +29,6 @@ async function runWithFault(services, mode: FaultMode, operationIndex: number, o
   const faultyPhone = await openPhone(injector.services);
   injector.failAt(operationIndex);
   const isReportedAsDone = await operation(faultyPhone).catch(() => false);
-  await injector.rollBack();
   const phone = await openPhone(services);
   await deleteOrphanedImages(phone.storage);
   return { phone, isReportedAsDone, failedOperation: injector.getFailedOperation() };

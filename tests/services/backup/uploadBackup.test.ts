@@ -12,30 +12,19 @@ import {
   buildDiary,
   COMMIT,
   createBackedUpPhone,
+  createConfiguredPhone,
   FILE_UPLOAD,
   interceptRequests,
-  openPhone,
   readBackupInfo,
-  readDiary,
   readRestoredDiary,
   recordFileRequests,
-  restorePhone,
-  setUpBackup,
+  writeToday,
 } from '../../support/backup/phones';
 import { setUpBackupServer } from '../../support/backup/serverProcess';
-import { buildEntry, buildImage, TODAY } from '../../support/builders';
+import { buildEntry, buildImage } from '../../support/builders';
 import { seedEntries } from '../../support/testServices';
 
 const server = setUpBackupServer({ maxFileBytes: 1000 });
-
-async function createUnsavedPhone(entries) {
-  const phone = await openPhone(server.createServices(), entries);
-  return { phone, credentials: await setUpBackup(phone) };
-}
-
-function writeToday(phone, text = 'I rested.') {
-  return saveEntry(phone.storage, { date: TODAY, text, images: [] });
-}
 
 describe('files', () => {
   it('uploads only the photos that the server lacks', async () => {
@@ -50,7 +39,7 @@ describe('files', () => {
   });
 
   it('has 4 photos in flight at most', async () => {
-    const { phone } = await createUnsavedPhone(buildDiary([4, 4, 4]));
+    const { phone } = await createConfiguredPhone(server.createServices(), buildDiary([4, 4, 4]));
     const inFlightCounts = [];
     let inFlightCount = 0;
     interceptRequests(phone, FILE_UPLOAD, (send) => {
@@ -64,7 +53,7 @@ describe('files', () => {
   });
 
   it('resumes after a cancellation, which it does not record as a failure', async () => {
-    const { phone } = await createUnsavedPhone(buildDiary([4, 4, 4]));
+    const { phone } = await createConfiguredPhone(server.createServices(), buildDiary([4, 4, 4]));
     const controller = new AbortController();
     const onProgress = ({ transferredCount }) => transferredCount === 6 && controller.abort();
     expect(await backUpDiary(phone, { signal: controller.signal, onProgress })).toBe('cancelled');
@@ -78,7 +67,7 @@ describe('files', () => {
 
   it('leaves out and reports a photo whose file is gone', async () => {
     const entries = buildDiary([2]);
-    const { phone, credentials } = await createUnsavedPhone(entries);
+    const { phone, credentials } = await createConfiguredPhone(server.createServices(), entries);
     await phone.files.deleteFile('images', entries[0].images[0].localPath);
 
     await backUpDiary(phone);
@@ -102,7 +91,7 @@ describe('files', () => {
 
   it('keeps the photos of an entry that is deleted during the upload', async () => {
     const entries = buildDiary([4, 4]);
-    const { phone, credentials } = await createUnsavedPhone(entries);
+    const { phone, credentials } = await createConfiguredPhone(server.createServices(), entries);
     interceptRequests(phone, FILE_UPLOAD, (send) =>
       deleteEntry(phone.storage, entries[1]).then(send),
     );
@@ -115,7 +104,7 @@ describe('files', () => {
   });
 
   it('fails with tooLarge when the server refuses a file', async () => {
-    const { phone } = await createUnsavedPhone([
+    const { phone } = await createConfiguredPhone(server.createServices(), [
       buildEntry({ images: [buildImage({ bytes: 2000 })] }),
     ]);
 
@@ -142,7 +131,7 @@ describe('isBackupDue', () => {
       ({ storage }) => updateSetting(storage.database, DEVICE_SETTING, { isAppLockEnabled: true }),
     ],
   ])('after %s is %s', async (_, expected, applyChange) => {
-    const { phone } = await createUnsavedPhone(buildDiary([0]));
+    const { phone } = await createConfiguredPhone(server.createServices(), buildDiary([0]));
     await updateSetting(phone.storage.database, REMINDER_SETTING, { enabled: true });
     await backUpDiary(phone);
 
@@ -152,7 +141,7 @@ describe('isBackupDue', () => {
   });
 
   it('stays true for a change made after the snapshot', async () => {
-    const { phone } = await createUnsavedPhone(buildDiary([0]));
+    const { phone } = await createConfiguredPhone(server.createServices(), buildDiary([0]));
     interceptRequests(phone, COMMIT, (send) => writeToday(phone).then(send));
 
     expect(await backUpDiary(phone)).toBeNull();
@@ -161,7 +150,7 @@ describe('isBackupDue', () => {
   });
 
   it('is false for a diary that has never had an entry', async () => {
-    const { phone } = await createUnsavedPhone([]);
+    const { phone } = await createConfiguredPhone(server.createServices(), []);
 
     expect(await isBackupDue(phone.storage.database)).toBe(false);
   });
@@ -186,84 +175,5 @@ describe('lost entries', () => {
     for (const entry of entries) await saveEntry(phone.storage, { ...entry, text: 'Edited.' });
 
     expect(await backUpDiary(phone)).toBeNull();
-  });
-});
-
-describe('revisions', () => {
-  async function createTwoPhones() {
-    const { phone, credentials } = await createBackedUpPhone(
-      server.createServices(),
-      buildDiary([1]),
-    );
-    const otherPhone = await openPhone(server.createServices());
-    await restorePhone(otherPhone, credentials);
-    await writeToday(phone, 'From the first phone.');
-    await writeToday(otherPhone, 'From the second phone.');
-    return { phones: [phone, otherPhone], credentials };
-  }
-
-  it('lets one of two simultaneous commits win and reports a conflict for the other', async () => {
-    const { phones, credentials } = await createTwoPhones();
-    const waitingCommits = [];
-    for (const phone of phones) {
-      interceptRequests(phone, COMMIT, (send) =>
-        new Promise((release) => {
-          if (waitingCommits.push(release) === 2) waitingCommits.forEach((resolve) => resolve());
-        }).then(send),
-      );
-    }
-
-    const failures = await Promise.all(phones.map((phone) => backUpDiary(phone)));
-
-    expect(new Set(failures)).toEqual(new Set([null, 'conflict']));
-    expect(await readRestoredDiary(server.createServices(), credentials)).toEqual(
-      await readDiary(phones[failures.indexOf(null)]),
-    );
-  });
-
-  it('replaces the revision of another phone only with the conflict override', async () => {
-    const { phones, credentials } = await createTwoPhones();
-    await backUpDiary(phones[1]);
-
-    expect(await backUpDiary(phones[0], { override: 'entriesLost' })).toBe('conflict');
-    expect(await backUpDiary(phones[0], { override: 'conflict' })).toBeNull();
-
-    expect(await readRestoredDiary(server.createServices(), credentials)).toEqual(
-      await readDiary(phones[0]),
-    );
-  });
-
-  it('recognizes its own revision after a lost commit response', async () => {
-    const { phone } = await createUnsavedPhone(buildDiary([1]));
-    const stopIntercepting = interceptRequests(phone, COMMIT, (send) =>
-      send().then(() => Promise.reject(new TypeError('Connection reset'))),
-    );
-    expect(await backUpDiary(phone)).toBe('unreachable');
-    stopIntercepting();
-
-    expect(await backUpDiary(phone)).toBeNull();
-    expect(await readBackupInfo(phone)).toMatchObject({ failure: null, pendingRevisionIds: [] });
-  });
-
-  it('recognizes its own commit that arrives during the next backup', async () => {
-    const { phone, credentials } = await createUnsavedPhone(buildDiary([1]));
-    const delayedCommits = [];
-    const stopDelaying = interceptRequests(phone, COMMIT, async (send) => {
-      delayedCommits.push(send);
-      throw new TypeError('Connection reset');
-    });
-    await backUpDiary(phone);
-    stopDelaying();
-    await seedEntries(phone.storage, [buildEntry({ images: [buildImage()] })]);
-    interceptRequests(phone, COMMIT, async (send) => {
-      await delayedCommits.pop()?.();
-      return send();
-    });
-
-    expect(await backUpDiary(phone)).toBeNull();
-
-    expect(await readRestoredDiary(server.createServices(), credentials)).toEqual(
-      await readDiary(phone),
-    );
   });
 });

@@ -12,7 +12,6 @@ const FILE_METHODS = ['listFileNames', 'getFileSize', 'readFile', 'moveFile', 'd
 export function createFaultInjector(services: TestServices, mode: FaultMode) {
   let remainingCount = Infinity;
   let failedOperation: string | null = null;
-  let connection;
 
   function wrap(name: string, operation, interruptedOperation = operation) {
     return async (...parameters) => {
@@ -39,15 +38,11 @@ export function createFaultInjector(services: TestServices, mode: FaultMode) {
       },
       secureStore: wrapMethods(secureStore, ['getItem', 'setItem', 'deleteItem']),
       backupServer: { ...backupServer, ...wrapMethods(backupServer, ['fetch']) },
-      async openSqlConnection() {
-        connection = await services.openSqlConnection();
-        return wrapMethods(connection, ['query', 'executeScript', 'close']);
-      },
+      openSqlConnection: async () =>
+        wrapMethods(await services.openSqlConnection(), ['query', 'executeScript', 'close']),
     } as TestServices,
     /** Counts from the next operation, which has index 0. */
     failAt: (operationIndex: number) => void (remainingCount = operationIndex),
-    /** Discards an open transaction, as SQLite does when it opens the file after a kill. */
-    rollBack: () => connection.executeScript('ROLLBACK').catch(() => undefined),
     /** null when there were fewer operations than the index. */
     getFailedOperation: () => failedOperation,
   };

@@ -4,6 +4,7 @@ import { activateBackup, createBackup } from '@/services/backup/backupLifecycle'
 import { downloadDocument } from '@/services/backup/downloadBackup';
 import { restoreBackup } from '@/services/backup/restoreBackup';
 import { backUpDiary } from '@/services/backup/uploadBackup';
+import { saveEntry } from '@/services/entries/entryLifecycle';
 import { ALL_DATES, listEntries } from '@/services/entries/entryRepository';
 import {
   APPEARANCE_SETTING,
@@ -14,7 +15,7 @@ import {
 import { readSetting } from '@/services/settings/settingsRepository';
 import type { Entry } from '@/types/entry';
 
-import { buildEntry, buildImage } from '../builders';
+import { buildEntry, buildImage, TODAY } from '../builders';
 import { createTestStorage, type TestServices, waitForImageDeletion } from '../testServices';
 
 export const PASSPHRASE = 'violet kettle morning';
@@ -44,9 +45,17 @@ export async function setUpBackup(phone: Phone) {
   return { backupId: key.backupId, passphrase: PASSPHRASE };
 }
 
-export async function createBackedUpPhone(services: TestServices, entries: Entry[]) {
+export async function createConfiguredPhone(services: TestServices, entries: Entry[]) {
   const phone = await openPhone(services, entries);
-  const credentials = await setUpBackup(phone);
+  return { phone, credentials: await setUpBackup(phone) };
+}
+
+export function writeToday(phone: Phone, text = 'I rested.') {
+  return saveEntry(phone.storage, { date: TODAY, text, images: [] });
+}
+
+export async function createBackedUpPhone(services: TestServices, entries: Entry[]) {
+  const { phone, credentials } = await createConfiguredPhone(services, entries);
   expect(await backUpDiary(phone)).toBeNull();
   return { phone, credentials };
 }
