@@ -29,22 +29,21 @@ function useFilterSelection() {
 export function useDiaryPage() {
   const sortOrder = useListSettingsStore((state) => state.value.sortOrder);
   const [selection, setSelection] = useFilterSelection();
-  const { rowLimit, increaseRowLimit, resetRowLimit } = useRowLimit();
+  const { rowLimit, loadMore, resetRowLimit } = useRowLimit();
   const result = useEntryQuery(
     useCallback(
       (database: Database) => readDiaryPage(database, { selection, sortOrder, rowLimit }),
       [selection, sortOrder, rowLimit],
     ),
   );
-  const page = result.status === 'ready' ? result.data : null;
 
   return {
     result,
-    page,
+    page: result.status === 'ready' ? result.data : null,
     selectFilter(filter: DiaryFilter) {
       setSelection(filter);
       resetRowLimit();
     },
-    loadMore: () => increaseRowLimit(page?.previews.length ?? 0),
+    loadMore,
   };
 }

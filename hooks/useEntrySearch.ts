@@ -8,23 +8,22 @@ import { useRowLimit } from './useRowLimit';
 
 export function useEntrySearch() {
   const [searchText, setSearchText] = useState('');
-  const { rowLimit, increaseRowLimit, resetRowLimit } = useRowLimit();
+  const { rowLimit, loadMore, resetRowLimit } = useRowLimit();
   const result = useEntryQuery(
     useCallback(
       (database: Database) => searchEntries(database, searchText, rowLimit),
       [searchText, rowLimit],
     ),
   );
-  const page = result.status === 'ready' ? result.data : null;
 
   return {
     searchText,
     result,
-    page,
+    page: result.status === 'ready' ? result.data : null,
     changeSearchText(text: string) {
       setSearchText(text);
       resetRowLimit();
     },
-    loadMore: () => increaseRowLimit(page?.matches.length ?? 0),
+    loadMore,
   };
 }

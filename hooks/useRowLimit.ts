@@ -1,4 +1,4 @@
-import { useState } from 'react';
+import { useCallback, useState } from 'react';
 
 const INITIAL_ROW_LIMIT = 30;
 
@@ -8,12 +8,11 @@ const INITIAL_ROW_LIMIT = 30;
  */
 export function useRowLimit() {
   const [rowLimit, setRowLimit] = useState(INITIAL_ROW_LIMIT);
-  return {
-    rowLimit,
-    /** Has no effect when `loadedRowCount` shows that the query returned every row. */
-    increaseRowLimit(loadedRowCount: number) {
-      if (loadedRowCount === rowLimit) setRowLimit(rowLimit * 2);
-    },
-    resetRowLimit: () => setRowLimit(INITIAL_ROW_LIMIT),
-  };
+  // A `loadedRowCount` below the limit means that the query returned every row, or is pending.
+  const loadMore = useCallback(
+    (loadedRowCount: number) =>
+      setRowLimit((limit) => (loadedRowCount === limit ? limit * 2 : limit)),
+    [],
+  );
+  return { rowLimit, loadMore, resetRowLimit: () => setRowLimit(INITIAL_ROW_LIMIT) };
 }

@@ -20,7 +20,7 @@ interface DiaryListProps {
   header: ReactElement;
   emptyState: ReactElement;
   onOpen: (date: DateKey) => void;
-  onEndReached: () => void;
+  onEndReached: (loadedRowCount: number) => void;
 }
 
 export function DiaryList({ page, header, emptyState, onOpen, onEndReached }: DiaryListProps) {
@@ -62,7 +62,7 @@ export function DiaryList({ page, header, emptyState, onOpen, onEndReached }: Di
       getItemType={(row) => row.type}
       // The default would insert a new first entry above the visible area.
       maintainVisibleContentPosition={{ disabled: true }}
-      onEndReached={onEndReached}
+      onEndReached={() => onEndReached(page.previews.length)}
       onEndReachedThreshold={1}
       ListHeaderComponent={header}
       ListHeaderComponentStyle={styles.row}

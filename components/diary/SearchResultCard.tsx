@@ -13,14 +13,26 @@ import { formatDate } from '@/utils/dateFormat';
 import { formatEntryLabel } from '@/utils/entryLabel';
 import { createSearchExcerpt } from '@/utils/searchExcerpt';
 
+/** Memoized, because a keystroke usually changes only the excerpt of a result. */
+const ResultSummary = memo(function ResultSummary({ date, rating }: Omit<SearchMatch, 'text'>) {
+  const locale = useLocale();
+  return (
+    <View style={styles.summary}>
+      <AppText variant="captionStrong" color="textSecondary" style={styles.date}>
+        {formatDate(date, 'full', locale)}
+      </AppText>
+      <RatingBadge rating={rating} />
+    </View>
+  );
+});
+
 interface SearchResultCardProps {
   match: SearchMatch;
   terms: string[];
   onOpen: (date: DateKey) => void;
 }
 
-/** Memoized, so that a keystroke does not rebuild the excerpts of the previous results. */
-export const SearchResultCard = memo(function SearchResultCard({
+export function SearchResultCard({
   match: { date, rating, text },
   terms,
   onOpen,
@@ -40,12 +52,7 @@ export const SearchResultCard = memo(function SearchResultCard({
       onPress={() => onOpen(date)}
     >
       <Card style={styles.card}>
-        <View style={styles.summary}>
-          <AppText variant="captionStrong" color="textSecondary" style={styles.date}>
-            {formatDate(date, 'full', locale)}
-          </AppText>
-          <RatingBadge rating={rating} />
-        </View>
+        <ResultSummary date={date} rating={rating} />
         <AppText variant="entryPreview">
           {segments.map((segment, index) =>
             segment.isMatch ? (
@@ -60,7 +67,7 @@ export const SearchResultCard = memo(function SearchResultCard({
       </Card>
     </ScalePressable>
   );
-});
+}
 
 const styles = StyleSheet.create({
   card: { gap: 6 },

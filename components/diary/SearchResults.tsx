@@ -1,5 +1,5 @@
 import { FlashList, type FlashListRef } from '@shopify/flash-list';
-import { useEffect, useRef } from 'react';
+import { memo, useEffect, useRef } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
@@ -14,10 +14,15 @@ import { SearchResultCard } from './SearchResultCard';
 interface SearchResultsProps {
   page: SearchPage;
   onOpen: (date: DateKey) => void;
-  onEndReached: () => void;
+  onEndReached: (loadedRowCount: number) => void;
 }
 
-export function SearchResults({ page, onOpen, onEndReached }: SearchResultsProps) {
+/** Memoized, so that a keystroke does not render the previous results again. */
+export const SearchResults = memo(function SearchResults({
+  page,
+  onOpen,
+  onEndReached,
+}: SearchResultsProps) {
   const insets = useSafeAreaInsets();
   const listRef = useRef<FlashListRef<SearchMatch>>(null);
   const searchKey = page.terms.join(' ');
@@ -37,7 +42,7 @@ export function SearchResults({ page, onOpen, onEndReached }: SearchResultsProps
       )}
       keyExtractor={(match) => match.date}
       maintainVisibleContentPosition={{ disabled: true }}
-      onEndReached={onEndReached}
+      onEndReached={() => onEndReached(page.matches.length)}
       onEndReachedThreshold={1}
       keyboardDismissMode="on-drag"
       keyboardShouldPersistTaps="handled"
@@ -52,7 +57,7 @@ export function SearchResults({ page, onOpen, onEndReached }: SearchResultsProps
       }
     />
   );
-}
+});
 
 const styles = StyleSheet.create({
   row: { paddingHorizontal: SCREEN_PADDING },
