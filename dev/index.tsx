@@ -2,12 +2,18 @@ import '@expo/metro-runtime';
 
 import { registerRootComponent } from 'expo';
 import { Suspense, use } from 'react';
+import { enableScreens } from 'react-native-screens';
 
 import { App } from '@/app/App';
 
+import { suppressClickAfterDrag } from './browser/suppressClickAfterDrag';
 import { ControlPanel } from './panel/ControlPanel';
 import { PhoneFrame } from './PhoneFrame';
 import { preparePreview } from './preparePreview';
+
+// On by default on phones. Without it, inactive tabs show through the transparent active one.
+enableScreens();
+suppressClickAfterDrag();
 
 const servicesPromise = preparePreview();
 
