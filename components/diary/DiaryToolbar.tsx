@@ -26,7 +26,7 @@ const SORT_TOGGLES = {
 
 const VIEW_TOGGLES = {
   card: { label: 'Show simple list', icon: 'list-outline', nextView: 'list' },
-  list: { label: 'Show cards', icon: 'albums-outline', nextView: 'card' },
+  list: { label: 'Show cards', icon: 'grid-outline', nextView: 'card' },
 } as const;
 
 function ListToggles() {

@@ -26,8 +26,8 @@ export function EntryLine({ entry, isFirstInMonth, isLastInMonth, onOpen }: Entr
       style={[
         styles.section,
         isFirstInMonth && styles.firstSection,
-        isLastInMonth && styles.lastSection,
-        { backgroundColor: colors.card, borderColor: colors.border },
+        isLastInMonth ? styles.lastSection : styles.overlappedSection,
+        { backgroundColor: colors.surface, borderColor: colors.border },
       ]}
     >
       <ScalePressable
@@ -54,6 +54,8 @@ const styles = StyleSheet.create({
     borderTopLeftRadius: RADIUS.card,
     borderTopRightRadius: RADIUS.card,
   },
+  // FlashList can leave up to 1 pt between rows. An opaque overlap keeps the wallpaper out of it.
+  overlappedSection: { paddingBottom: 2, marginBottom: -2 },
   lastSection: {
     borderBottomWidth: 1,
     borderBottomLeftRadius: RADIUS.card,

@@ -1,6 +1,6 @@
 import type { Page } from '@playwright/test';
 
-import { expect, getButton, openPreview, openTab, test } from './support/preview';
+import { expect, getButton, openPreview, openTab, saveEntryText, test } from './support/preview';
 
 const ENTRY_ROW_PATTERN = /\d{4}, \d stars?, /;
 
@@ -52,6 +52,18 @@ test('check 9, Calendar: the 5th has a dot and opens its entry', async ({ page }
   await expect(page.getByRole('heading', { name: '5 January 2027' })).toBeVisible();
 });
 
+test('swipes Calendar to the previous month without opening a day', async ({ page }) => {
+  await openDiary(page, 'demo');
+  await getButton(page, 'Calendar').click();
+
+  await getButton(page, / 11 January 2027/).hover();
+  await page.mouse.down();
+  await page.mouse.move(300, 355, { steps: 10 });
+  await page.mouse.up();
+
+  await expect(getButton(page, 'December 2026, choose a month')).toBeVisible();
+});
+
 test('scrolls through a full year with a bounded number of mounted rows', async ({ page }) => {
   await openDiary(page, 'large');
   await selectFilterOption(page, 'Year', '2025');
@@ -63,6 +75,33 @@ test('scrolls through a full year with a bounded number of mounted rows', async 
   }).toPass({ intervals: [300], timeout: 60_000 });
 
   expect(await getButton(page, ENTRY_ROW_PATTERN).count()).toBeLessThan(40);
+});
+
+test('shows an entry saved while Diary was filtered to another year', async ({ page }) => {
+  await openDiary(page, 'demo');
+  await selectFilterOption(page, 'Year', '2026');
+
+  await openTab(page, 'Write');
+  await saveEntryText(page, 'I kept going.');
+  await getButton(page, 'Back').click();
+  await openTab(page, 'Diary');
+
+  await expect(getButton(page, /21 January 2027, 1 star, I kept going/)).toBeInViewport();
+  await expect(getButton(page, /20 January 2027/)).toBeInViewport();
+});
+
+test('keeps the scroll position after an entry is edited', async ({ page }) => {
+  await openDiary(page, 'demo');
+  await page.getByTestId('diary-list').evaluate((element) => (element.scrollTop = 1200));
+  const row = getButton(page, / 11 January 2027/);
+  await row.click();
+
+  await getButton(page, 'Edit').click();
+  await saveEntryText(page, 'I listened.');
+  await getButton(page, 'Back').click();
+
+  await expect(row).toHaveAccessibleName(/I listened\.$/);
+  await expect(row).toBeInViewport();
 });
 
 test('searches every year without accents and opens a result', async ({ page }) => {

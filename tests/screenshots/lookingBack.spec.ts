@@ -11,7 +11,9 @@ async function openDiary(page: Page) {
 test('diary', async ({ page }) => {
   await openDiary(page);
   await captureScreenshots(page, 'diary');
+  await getButton(page, 'Dismiss').click();
   await getButton(page, 'Hide for today').click();
+  await captureScreenshots(page, 'diary-cards');
   await getButton(page, 'Show simple list').click();
   await captureScreenshots(page, 'diary-list');
   await getButton(page, /^Year, /).click();
