@@ -7,6 +7,7 @@ import { buildEntriesOn, renderDiary } from '../../support/diaryScreens';
 import { captureLoggedErrors } from '../../support/loggedErrors';
 import { advanceTime, getEntryField, saveEntryText } from '../../support/renderApp';
 import { createTestServices } from '../../support/testServices';
+import { setTimeZone, TIME_ZONES } from '../../support/timeZone';
 
 const FOUR_HOURS_MS = 4 * 60 * 60 * 1000;
 
@@ -53,6 +54,19 @@ describe('days', () => {
 
     expect(getButton(/12 January 2027, 1 star/)).toBeVisible();
     expect(screen.getByText('1 day of praise in January')).toBeVisible();
+  });
+
+  it.each(TIME_ZONES)('shows each day of the month once in %s', async (timeZone) => {
+    setTimeZone(timeZone);
+    const { press } = await renderCalendar();
+
+    // Daylight saving skips midnight in Santiago on 6 September 2026.
+    for (let step = 0; step < 4; step += 1) await press('Previous month');
+
+    const dates = screen
+      .getAllByLabelText(/, no entry$/)
+      .map((day) => /\d+ \w+/.exec(day.props.accessibilityLabel)?.[0]);
+    expect(dates).toEqual(Array.from({ length: 30 }, (_, index) => `${index + 1} September`));
   });
 
   it('opens Write for today', async () => {
