@@ -1,15 +1,12 @@
-import { useEffect } from 'react';
-import { AccessibilityInfo } from 'react-native';
-
 import { Button } from '@/components/shared/Button';
 import type { IconName } from '@/components/shared/Icon';
+import { StatusCard } from '@/components/shared/StatusCard';
 import { FAILURE_MESSAGES } from '@/constants/backupMessages';
 import type { BackupActions } from '@/hooks/useBackupActions';
 import type { BackupFailure } from '@/types/backup';
 
 import { PassphraseRecoveryForm } from './PassphraseRecoveryForm';
 import { ServerButton } from './ServerButton';
-import { StatusCard } from './StatusCard';
 
 interface Heading {
   icon: IconName;
@@ -63,14 +60,8 @@ function FailureActions({ backupId, failure, actions, onOpenRestore }: BackupFai
 
 export function BackupFailureCard(props: BackupFailureCardProps) {
   const { icon, title } = HEADINGS[props.failure] ?? DEFAULT_HEADING;
-  const message = FAILURE_MESSAGES[props.failure];
-
-  useEffect(() => {
-    AccessibilityInfo.announceForAccessibility(`${title}. ${message}`);
-  }, [title, message]);
-
   return (
-    <StatusCard icon={icon} title={title} message={message}>
+    <StatusCard icon={icon} title={title} message={FAILURE_MESSAGES[props.failure]}>
       <FailureActions {...props} />
     </StatusCard>
   );

@@ -1,4 +1,5 @@
 import { Notice } from '@/components/shared/Notice';
+import { StatusCard } from '@/components/shared/StatusCard';
 import type { BackupActions } from '@/hooks/useBackupActions';
 import { useEntryQuery } from '@/hooks/useEntryQuery';
 import { useNetworkStatus } from '@/hooks/useNetworkStatus';
@@ -10,7 +11,6 @@ import { formatCount } from '@/utils/text';
 
 import { BackupFailureCard } from './BackupFailureCard';
 import { ServerButton } from './ServerButton';
-import { StatusCard } from './StatusCard';
 import { TransferCard } from './TransferCard';
 
 const IDLE_CONTENT = {

@@ -6,13 +6,13 @@ import { Button } from '@/components/shared/Button';
 import { Icon } from '@/components/shared/Icon';
 import { Notice } from '@/components/shared/Notice';
 import { ScalePressable } from '@/components/shared/ScalePressable';
+import { StatusCard } from '@/components/shared/StatusCard';
 import { MIN_TOUCH_SIZE } from '@/constants/theme';
 import type { BackupFailure } from '@/types/backup';
 import { formatBackupId } from '@/utils/backupCredentials';
 
 import { CopyableValue } from './CopyableValue';
 import { FailureNotice } from './ServerButton';
-import { StatusCard } from './StatusCard';
 
 const CONFIRMATION_LABEL = 'I have noted both somewhere safe';
 

@@ -3,6 +3,7 @@ import type { TextInput } from 'react-native';
 
 import { AppText } from '@/components/shared/AppText';
 import { SegmentedControl } from '@/components/shared/SegmentedControl';
+import { StatusCard } from '@/components/shared/StatusCard';
 import { useServices } from '@/hooks/useServices';
 import type { BackupFailure } from '@/types/backup';
 import {
@@ -15,7 +16,6 @@ import {
 import { CopyableValue } from './CopyableValue';
 import { PassphraseField } from './PassphraseField';
 import { ServerButton } from './ServerButton';
-import { StatusCard } from './StatusCard';
 
 const SOURCE_OPTIONS = [
   { value: 'suggested', label: 'Suggested' },

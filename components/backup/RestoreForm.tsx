@@ -1,6 +1,7 @@
 import { useRef } from 'react';
 import { Keyboard, type TextInput } from 'react-native';
 
+import { StatusCard } from '@/components/shared/StatusCard';
 import { TextField } from '@/components/shared/TextField';
 import type { Credentials } from '@/services/backup/backupLifecycle';
 import type { BackupFailure } from '@/types/backup';
@@ -8,7 +9,6 @@ import { isBlank } from '@/utils/text';
 
 import { PassphraseField } from './PassphraseField';
 import { ServerButton } from './ServerButton';
-import { StatusCard } from './StatusCard';
 
 interface RestoreFormProps {
   credentials: Credentials;

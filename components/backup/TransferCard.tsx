@@ -1,10 +1,9 @@
 import { Button } from '@/components/shared/Button';
 import type { IconName } from '@/components/shared/Icon';
 import { ProgressBar } from '@/components/shared/ProgressBar';
+import { StatusCard } from '@/components/shared/StatusCard';
 import type { TransferProgress } from '@/types/backup';
 import { formatTransferProgress } from '@/utils/backupText';
-
-import { StatusCard } from './StatusCard';
 
 interface TransferCardProps {
   icon: IconName;
