@@ -1,25 +1,21 @@
-import type { DateKey } from '@/types/entry';
-
-import { addDaysToKey, countDaysBetween } from './dateKey';
-
-/** A maximal range of consecutive dates that have entries. */
-export interface DateRun {
-  startDate: DateKey;
-  endDate: DateKey;
-  dayCount: number;
-}
-
 export interface Streaks {
   current: number;
   longest: number;
 }
 
-/** The current streak ends today, or yesterday while today has no entry. */
-export function calculateStreaks(dateRuns: DateRun[], today: DateKey): Streaks {
-  const yesterday = addDaysToKey(today, -1);
-  const longest = dateRuns.reduce((max, run) => Math.max(max, run.dayCount), 0);
-  const currentRun = dateRuns.find((run) => run.startDate <= today && run.endDate >= yesterday);
-  if (!currentRun) return { current: 0, longest };
-  const lastDate = currentRun.endDate > today ? today : currentRun.endDate;
-  return { current: countDaysBetween(currentRun.startDate, lastDate) + 1, longest };
+/**
+ * `dayOffsets` holds each entry's distance from today in days, ascending: -1 is yesterday.
+ * The current streak ends today, or yesterday while today has no entry.
+ */
+export function calculateStreaks(dayOffsets: Iterable<number>): Streaks {
+  const streaks = { current: 0, longest: 0 };
+  let previousOffset = -Infinity;
+  let runLength = 0;
+  for (const offset of dayOffsets) {
+    runLength = offset === previousOffset + 1 ? runLength + 1 : 1;
+    previousOffset = offset;
+    if (runLength > streaks.longest) streaks.longest = runLength;
+    if (offset === -1 || offset === 0) streaks.current = runLength;
+  }
+  return streaks;
 }

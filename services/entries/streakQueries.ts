@@ -1,14 +1,14 @@
 import type { DateKey } from '@/types/entry';
-import { calculateStreaks, type DateRun, type Streaks } from '@/utils/streaks';
+import { calculateStreaks, type Streaks } from '@/utils/streaks';
 
 import type { SqlExecutor } from '../database/sqlConnection';
 
 export async function readStreaks(executor: SqlExecutor, today: DateKey): Promise<Streaks> {
-  // Consecutive dates share the difference between their day number and their row number.
-  const dateRuns = await executor.query<DateRun>(
-    `SELECT min(date) AS startDate, max(date) AS endDate, count(*) AS dayCount
-     FROM (SELECT date, julianday(date) - row_number() OVER (ORDER BY date) AS run_id FROM entries)
-     GROUP BY run_id`,
+  // One JSON array costs far less than a row per entry or a window function.
+  const [row] = await executor.query<{ dayOffsets: string }>(
+    `SELECT json_group_array((unixepoch(date) - unixepoch(?)) / 86400) AS dayOffsets FROM entries`,
+    [today],
   );
-  return calculateStreaks(dateRuns, today);
+  const dayOffsets = JSON.parse(row?.dayOffsets ?? '[]') as number[];
+  return calculateStreaks(new Int32Array(dayOffsets).sort());
 }
