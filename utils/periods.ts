@@ -1,9 +1,13 @@
+import { endOfMonth } from 'date-fns/endOfMonth';
 import { getISODay } from 'date-fns/getISODay';
 
 import type { DateKey } from '@/types/entry';
 import type { EntryMetrics, Period, PeriodBucket, StatsRange } from '@/types/stats';
 
 import { addDaysToKey, parseDateKey, toDateKey } from './dateKey';
+import { addMonthsToKey, toMonthKey } from './monthKey';
+
+const PERIOD_COUNTS: Record<StatsRange, number> = { '4weeks': 4, '6months': 6, '12months': 12 };
 
 /** Returns 0 to 6. `firstWeekday` is an ISO weekday. */
 export function getIndexInWeek(date: DateKey, firstWeekday: number): number {
@@ -17,17 +21,9 @@ function getWeek(today: DateKey, weekOffset: number, firstWeekday: number): Peri
 
 /** Returns the month that is `monthOffset` months after the month of `today`. */
 export function getMonth(today: DateKey, monthOffset: number): Period {
-  const date = parseDateKey(today);
-  const monthIndex = date.getMonth() + monthOffset;
-  return {
-    unit: 'month',
-    startDate: toDateKey(new Date(date.getFullYear(), monthIndex, 1, 12)),
-    // Day 0 is the last day of the previous month.
-    endDate: toDateKey(new Date(date.getFullYear(), monthIndex + 1, 0, 12)),
-  };
+  const startDate = `${addMonthsToKey(toMonthKey(today), monthOffset)}-01`;
+  return { unit: 'month', startDate, endDate: toDateKey(endOfMonth(parseDateKey(startDate))) };
 }
-
-const PERIOD_COUNTS: Record<StatsRange, number> = { '4weeks': 4, '6months': 6, '12months': 12 };
 
 /** Returns the periods of `range`, oldest first. The last one contains `today`. */
 export function listPeriods(range: StatsRange, today: DateKey, firstWeekday: number): Period[] {

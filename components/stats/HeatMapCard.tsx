@@ -1,7 +1,9 @@
 import { StyleSheet, View } from 'react-native';
 import Svg, { Path } from 'react-native-svg';
 
+import { RatingLegend } from '@/components/calendar/RatingLegend';
 import { AppText } from '@/components/shared/AppText';
+import { Divider } from '@/components/shared/Divider';
 import { COMPACT_FONT_SCALE_LIMIT } from '@/constants/theme';
 import { useLocale } from '@/hooks/useLocale';
 import { useTheme } from '@/hooks/useTheme';
@@ -76,6 +78,8 @@ export function HeatMapCard({ entries, today }: { entries: EntryMetrics[]; today
           </View>
         ))}
       </View>
+      <Divider />
+      <RatingLegend />
     </ChartCard>
   );
 }
