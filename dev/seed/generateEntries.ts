@@ -1,3 +1,4 @@
+import { SAMPLES } from '@/constants/samples';
 import type { DateKey, Entry } from '@/types/entry';
 import { addDaysToKey } from '@/utils/dateKey';
 import { createEntry } from '@/utils/entry';
@@ -11,23 +12,34 @@ const DAY_STEPS = [
   1, 1, 1, 1, 1, 1, 2, 1, 1, 1, 1, 2, 1, 1, 3, 1, 1, 1, 1, 1, 1, 1, 1, 1, 1, 1, 2, 1, 4,
 ];
 
-function generateText(entryIndex: number): string {
-  const reflectionCount = REFLECTION_COUNTS[entryIndex % REFLECTION_COUNTS.length] ?? 0;
+const DEMO_OPENINGS = [...SEED_OPENINGS, ...SAMPLES.map((sample) => sample.text)];
+// Cycled every 24 entries, so that the demo's months differ in average length.
+const DEMO_LENGTH_FACTORS = [1, 1.1, 0.7, 0.4, 0.55, 0.25];
+
+function generateText(entryIndex: number, isDemo = false): string {
+  const openings = isDemo ? DEMO_OPENINGS : SEED_OPENINGS;
+  const lengthFactor = isDemo
+    ? (DEMO_LENGTH_FACTORS[Math.floor(entryIndex / 24) % DEMO_LENGTH_FACTORS.length] ?? 1)
+    : 1;
+  const reflectionCount = Math.round(
+    (REFLECTION_COUNTS[entryIndex % REFLECTION_COUNTS.length] ?? 0) * lengthFactor,
+  );
   const reflections = Array.from(
     { length: reflectionCount },
     (_, index) => SEED_REFLECTIONS[(entryIndex + index) % SEED_REFLECTIONS.length],
   );
-  return [SEED_OPENINGS[entryIndex % SEED_OPENINGS.length], ...reflections].join('\n\n');
+  return [openings[entryIndex % openings.length], ...reflections].join('\n\n');
 }
 
 interface GenerationOptions {
   entryCount: number;
   latestDate: DateKey;
-  hasGaps?: boolean;
+  /** Adds gaps and more variety in text and length. */
+  isDemo?: boolean;
 }
 
 /** Returns a deterministic diary without images, newest first. */
-export function generateEntries({ entryCount, latestDate, hasGaps }: GenerationOptions): Entry[] {
+export function generateEntries({ entryCount, latestDate, isDemo }: GenerationOptions): Entry[] {
   const entries: Entry[] = [];
   let date = latestDate;
   for (let index = 0; index < entryCount; index += 1) {
@@ -37,13 +49,13 @@ export function generateEntries({ entryCount, latestDate, hasGaps }: GenerationO
       createEntry({
         id,
         date,
-        text: generateText(index),
+        text: generateText(index, isDemo),
         images: [],
         createdAt: timestamp,
         updatedAt: timestamp,
       }),
     );
-    date = addDaysToKey(date, hasGaps ? -(DAY_STEPS[index % DAY_STEPS.length] ?? 1) : -1);
+    date = addDaysToKey(date, isDemo ? -(DAY_STEPS[index % DAY_STEPS.length] ?? 1) : -1);
   }
   return entries;
 }

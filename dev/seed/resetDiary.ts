@@ -18,8 +18,10 @@ import { generateEntries } from './generateEntries';
 
 const SEEDS = {
   empty: { entryCount: 0 },
-  demo: { entryCount: 140, hasGaps: true },
+  demo: { entryCount: 140, isDemo: true },
+  month: { entryCount: 30 },
   large: { entryCount: 3650 },
+  century: { entryCount: 36_500 },
 };
 
 // The photo count of each of the latest entries, newest first.
