@@ -21,8 +21,6 @@ import { useServices } from './useServices';
 
 export interface EntryEditor {
   store: EditorStore;
-  /** True for the editor that continues the work of an earlier launch. */
-  restoresDraft: boolean;
   /** Resolves with null when nothing was saved. A failure is shown to the user. */
   save(): Promise<Entry | null>;
   /** Asks about unsaved changes, if any. Resolves with true when none remain. */
@@ -114,7 +112,6 @@ export function useEntryEditor(
 
     return {
       store,
-      restoresDraft,
       save,
       confirmLeave,
       changeDate: (date) =>

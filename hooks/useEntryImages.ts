@@ -1,4 +1,4 @@
-import { useEffect, useEffectEvent, useRef } from 'react';
+import { useEffect, useEffectEvent } from 'react';
 import { useStore } from 'zustand';
 
 import { MAX_IMAGE_COUNT, MAX_IMAGE_EDGE_PX } from '@/constants/limits';
@@ -6,23 +6,22 @@ import { isDiskFullError } from '@/services/files/fileStorage';
 import { scheduleImageDeletion } from '@/services/images/imageCleanup';
 import { storeImage } from '@/services/images/imageStorage';
 import { logError } from '@/services/logging';
+import type { EditorStore } from '@/store/editorStore';
 import type { EditorNoticeKind } from '@/types/editorNotice';
 
 import { useDiaryStorage } from './useDiaryStorage';
-import type { EntryEditor } from './useEntryEditor';
 import { useServices } from './useServices';
 
 export type ImageSource = 'library' | 'camera';
 
 /** Returns the function that adds photos from a source to the draft. */
 export function useEntryImages(
-  { store, restoresDraft }: EntryEditor,
+  store: EditorStore,
   setNotice: (notice: EditorNoticeKind | null) => void,
 ): (source: ImageSource) => Promise<void> {
   const storage = useDiaryStorage();
   const { imagePicker, imageEncoder } = useServices();
-  const isReady = useStore(store, (state) => state.status === 'ready');
-  const expectsPendingImages = useRef(restoresDraft);
+  const hasLoadedStoredDraft = useStore(store, (state) => state.hasLoadedStoredDraft);
 
   // One at a time, because a decoded camera photo takes tens of megabytes.
   async function addImages(uris: string[]) {
@@ -50,11 +49,10 @@ export function useEntryImages(
   const addPendingImages = useEffectEvent(async () =>
     addImages(await imagePicker.getPendingUris()),
   );
+  // Without a stored draft, a pending selection was made for the background, not for an entry.
   useEffect(() => {
-    if (!isReady || !expectsPendingImages.current) return;
-    expectsPendingImages.current = false;
-    addPendingImages().catch(logError);
-  }, [isReady]);
+    if (hasLoadedStoredDraft) addPendingImages().catch(logError);
+  }, [hasLoadedStoredDraft]);
 
   return async (source) => {
     const { draft, flushDraft, updateDraft } = store.getState();

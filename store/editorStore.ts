@@ -27,6 +27,8 @@ export interface EditorState {
   pendingImageCount: number;
   /** True while the editor shows a draft from an earlier launch. */
   isDraftRestored: boolean;
+  /** True when `load` found a stored draft, also an unchanged one. */
+  hasLoadedStoredDraft: boolean;
   hasDraftWriteFailed: boolean;
   /** Loads the entry for `date`. With `restoresDraft`, a stored draft takes precedence. */
   load(date: DateKey, options?: { restoresDraft: boolean }): Promise<void>;
@@ -63,6 +65,7 @@ function createContentState(draft: Draft, savedEntry: Entry | null) {
     isCursorControlled: false,
     pendingImageCount: 0,
     isDraftRestored: false,
+    hasLoadedStoredDraft: false,
     hasDraftWriteFailed: false,
   };
 }
@@ -100,7 +103,12 @@ export function createEditorStore(storage: DiaryStorage, initialDate: DateKey): 
           if (get().resetCount !== resetCount) return;
           const draft = storedDraft ?? createDraft(date, savedEntry);
           const isDraftRestored = hasUnsavedChanges(draft, savedEntry);
-          set({ ...createContentState(draft, savedEntry), isDraftRestored, status: 'ready' });
+          set({
+            ...createContentState(draft, savedEntry),
+            isDraftRestored,
+            hasLoadedStoredDraft: storedDraft !== null,
+            status: 'ready',
+          });
           if (storedDraft && !isDraftRestored) draftWriter.schedule(null, []);
         } catch (error) {
           logError(error);

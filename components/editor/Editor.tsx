@@ -37,7 +37,7 @@ export function Editor({ editor, onSaved, onBack }: EditorProps) {
       {hasLoadFailed ? (
         <QueryStatus result={{ status: 'failed', retry: editor.reload }} />
       ) : (
-        <EditorCard editor={editor} />
+        <EditorCard store={store} />
       )}
       {confirmedEntry && (
         <SaveConfirmation

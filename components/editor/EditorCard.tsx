@@ -5,9 +5,9 @@ import { useStore } from 'zustand';
 import { Card } from '@/components/shared/Card';
 import type { Guide } from '@/constants/guides';
 import { useDictation } from '@/hooks/useDictation';
-import type { EntryEditor } from '@/hooks/useEntryEditor';
 import { useEntryImages } from '@/hooks/useEntryImages';
 import { useIsEditorCompact } from '@/hooks/useIsEditorCompact';
+import type { EditorStore } from '@/store/editorStore';
 import { useToastStore } from '@/store/toastStore';
 import type { EditorNoticeKind } from '@/types/editorNotice';
 
@@ -21,8 +21,7 @@ import { GuidedEntry } from './GuidedEntry';
 import { ListeningBar } from './ListeningBar';
 import { ToolNotice } from './ToolNotice';
 
-export function EditorCard({ editor }: { editor: EntryEditor }) {
-  const { store } = editor;
+export function EditorCard({ store }: { store: EditorStore }) {
   const isCompact = useIsEditorCompact();
   const isEmpty = useStore(store, (state) => state.status === 'ready' && state.draft.text === '');
   const resetCount = useStore(store, (state) => state.resetCount);
@@ -30,7 +29,7 @@ export function EditorCard({ editor }: { editor: EntryEditor }) {
   const [guide, setGuide] = useState<Guide | null>(null);
   const [notice, setNotice] = useState<EditorNoticeKind | null>(null);
   const dictation = useDictation(store, setNotice);
-  const addImages = useEntryImages(editor, setNotice);
+  const addImages = useEntryImages(store, setNotice);
 
   // A guide and a notice belong to the content that they were opened for.
   const [renderedResetCount, setRenderedResetCount] = useState(resetCount);

@@ -138,3 +138,13 @@ it('adds the photo to the same entry when the app is killed behind the picker', 
   expect(getEntryField()).toHaveDisplayValue('Earlier.');
   expect(countDraftPhotos()).toBe(1);
 });
+
+it('ignores a pending selection that the editor did not ask for', async () => {
+  const app = await renderApp();
+  app.services.imagePicker.pendingUris = ['file:///background'];
+
+  await app.restart();
+  await advanceTime();
+
+  expect(countDraftPhotos()).toBe(0);
+});
