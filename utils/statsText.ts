@@ -12,10 +12,6 @@ export function formatPeriodName(period: Period, isCurrent: boolean, locale: Loc
   return isCurrent ? 'This week' : `Week of ${formatDate(period.startDate, 'dayMonth', locale)}`;
 }
 
-export function formatEntryCount(entryCount: number): string {
-  return formatCount(entryCount, 'entry', 'entries');
-}
-
 export function formatAverageWordCount(averageWordCount: number | null): string {
   if (averageWordCount === null) return 'no entries';
   return `${formatCount(averageWordCount, 'word')} per entry`;

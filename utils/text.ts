@@ -40,6 +40,10 @@ export function formatCount(count: number, singular: string, plural = `${singula
   return `${formatInteger(count)} ${count === 1 ? singular : plural}`;
 }
 
+export function formatEntryCount(entryCount: number): string {
+  return formatCount(entryCount, 'entry', 'entries');
+}
+
 export function formatInteger(value: number): string {
   return String(value).replace(/\B(?=(\d{3})+$)/g, ',');
 }
