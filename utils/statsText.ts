@@ -3,7 +3,7 @@ import type { Locale } from '@/types/locale';
 import type { Period, PeriodBucket } from '@/types/stats';
 
 import { formatDate } from './dateFormat';
-import { formatCount, formatInteger } from './text';
+import { formatCount, formatEntryCount, formatInteger } from './text';
 
 const NO_ENTRIES_TEXT = 'Your next entry will show here';
 

@@ -9,7 +9,7 @@ import { useListSettingsStore } from '@/store/settingStores';
 import type { DateKey } from '@/types/entry';
 import { buildDiaryRows, type DiaryRow } from '@/utils/diaryRows';
 import { formatMonth } from '@/utils/monthKey';
-import { formatCount } from '@/utils/text';
+import { formatEntryCount } from '@/utils/text';
 
 import { EntryCard } from './EntryCard';
 import { EntryLine } from './EntryLine';
@@ -34,7 +34,7 @@ export function DiaryList({ page, header, emptyState, onOpen, onEndReached }: Di
         <View style={styles.row}>
           <ListHeading
             title={formatMonth(row.month, 'monthYear', locale)}
-            detail={formatCount(row.entryCount, 'entry', 'entries')}
+            detail={formatEntryCount(row.entryCount)}
           />
         </View>
       );

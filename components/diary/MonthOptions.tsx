@@ -1,7 +1,7 @@
 import { useLocale } from '@/hooks/useLocale';
 import type { DiaryPage } from '@/services/entries/previewQueries';
 import { createMonthKey, formatMonth, MONTH_NUMBERS } from '@/utils/monthKey';
-import { formatCount } from '@/utils/text';
+import { formatEntryCount } from '@/utils/text';
 
 import { OptionGrid } from './OptionGrid';
 
@@ -21,13 +21,13 @@ export function MonthOptions({ page: { filter, entryCounts }, onChange }: MonthO
       value: monthNumber,
       label: formatMonth(month, 'monthShort', locale),
       accessibleName: formatMonth(month, 'month', locale),
-      detail: entryCount === undefined ? undefined : formatCount(entryCount, 'entry', 'entries'),
+      detail: entryCount === undefined ? undefined : formatEntryCount(entryCount),
     };
   });
   const allOption = {
     value: null,
     label: 'All',
-    detail: `${formatCount(yearEntryCount, 'entry', 'entries')} in ${filter.year}`,
+    detail: `${formatEntryCount(yearEntryCount)} in ${filter.year}`,
     isFullWidth: true,
   };
   return (

@@ -6,7 +6,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { CARD_GAP, SCREEN_PADDING } from '@/constants/theme';
 import type { SearchMatch, SearchPage } from '@/services/entries/searchQueries';
 import type { DateKey } from '@/types/entry';
-import { formatCount } from '@/utils/text';
+import { formatEntryCount } from '@/utils/text';
 
 import { ListHeading } from './ListHeading';
 import { SearchResultCard } from './SearchResultCard';
@@ -49,10 +49,7 @@ export const SearchResults = memo(function SearchResults({
       contentContainerStyle={{ paddingBottom: insets.bottom }}
       ListHeaderComponent={
         <View aria-live="polite" style={styles.row}>
-          <ListHeading
-            title={`${formatCount(page.matchCount, 'entry', 'entries')} found`}
-            detail="Newest first"
-          />
+          <ListHeading title={`${formatEntryCount(page.matchCount)} found`} detail="Newest first" />
         </View>
       }
     />

@@ -3,7 +3,7 @@ import { BarChart } from 'react-native-gifted-charts';
 import { useTheme } from '@/hooks/useTheme';
 import type { PeriodBucket } from '@/types/stats';
 import { applyOpacity } from '@/utils/color';
-import { formatEntryCount } from '@/utils/statsText';
+import { formatEntryCount } from '@/utils/text';
 
 import { ChartFrame, Y_AXIS_WIDTH } from './ChartFrame';
 
