@@ -11,11 +11,12 @@ import { useDiaryStorage } from './useDiaryStorage';
 import { useLocale } from './useLocale';
 import { useServices } from './useServices';
 import { useTheme } from './useTheme';
-import type { TransferRunner } from './useTransferTask';
+import type { TransferRunner } from './useTransferRunner';
 
 /**
- * Writes an export, which stays in `file` until `close`. Sharing waits for a press: an export can
- * finish while the app is locked, and on Android the share sheet would open above the lock screen.
+ * Writes an export, which stays in `file` until `closeExport`. Sharing waits for a press: an export
+ * can finish while the app is locked, and on Android the share sheet would open above the lock
+ * screen.
  */
 export function useDiaryExport(runner: TransferRunner) {
   const storage = useDiaryStorage();
@@ -37,7 +38,7 @@ export function useDiaryExport(runner: TransferRunner) {
     kind: 'pdf' | 'zip',
     writeFile: (task: TransferTask) => Promise<ExportedFile>,
   ) {
-    const exportedFile = await runner.run(kind, writeFile, () => runExport(kind, writeFile));
+    const exportedFile = await runner.runTask(kind, writeFile, () => runExport(kind, writeFile));
     if (exportedFile) setFile(exportedFile);
   }
 
@@ -49,6 +50,6 @@ export function useDiaryExport(runner: TransferRunner) {
       runExport('pdf', (task) =>
         exportYearPdf({ storage, imageEncoder, pdfPrinter, year, appearance, locale }, task),
       ),
-    close: () => setFile(null),
+    closeExport: () => setFile(null),
   };
 }

@@ -2,31 +2,30 @@ import { useEffect, useState } from 'react';
 
 import { logError } from '@/services/logging';
 import { commitImport } from '@/services/transfer/commitImport';
-import type { AmbiguousDate } from '@/services/transfer/csvReader';
 import { type PreparedImport, prepareImport } from '@/services/transfer/prepareImport';
 import { TransferCanceledError, type TransferTask } from '@/services/transfer/transferTask';
 import { showDialog } from '@/store/dialogStore';
 import { notifyEntriesChanged } from '@/store/entryChangeStore';
 import type { Locale } from '@/types/locale';
-import type { DateOrder, ImportResult } from '@/types/transfer';
+import type { AmbiguousDate, DateOrder, ImportResult } from '@/types/transfer';
 import { formatDate } from '@/utils/dateFormat';
 
 import { useDiaryStorage } from './useDiaryStorage';
 import { useLocale } from './useLocale';
 import { useServices } from './useServices';
-import type { TransferRunner } from './useTransferTask';
+import type { TransferRunner } from './useTransferRunner';
 
 async function askDateOrder(example: AmbiguousDate, locale: Locale): Promise<DateOrder> {
   const actionId = await showDialog({
     title: `Which day is ${example.text}?`,
-    message: 'The dates in this file can be read in two ways. Your answer applies to all of them.',
+    message:
+      'The dates in this file can be read in more than one way. Your answer applies to all of them.',
     actions: [
-      { id: 'dayFirst', label: formatDate(example.dayFirst, 'long', locale), variant: 'tinted' },
-      {
-        id: 'monthFirst',
-        label: formatDate(example.monthFirst, 'long', locale),
-        variant: 'tinted',
-      },
+      ...example.options.map(({ order, date }) => ({
+        id: order,
+        label: formatDate(date, 'long', locale),
+        variant: 'tinted' as const,
+      })),
       { id: 'cancel', label: 'Cancel import', variant: 'plain' },
     ],
   });
@@ -34,7 +33,7 @@ async function askDateOrder(example: AmbiguousDate, locale: Locale): Promise<Dat
   return actionId;
 }
 
-/** `chooseFile` leads to `preview`, and `confirm` to `result`. */
+/** `chooseFile` leads to `preview`, and `confirmImport` to `result`. */
 export function useDiaryImport(runner: TransferRunner) {
   const storage = useDiaryStorage();
   const { documentPicker, imageEncoder } = useServices();
@@ -56,15 +55,15 @@ export function useDiaryImport(runner: TransferRunner) {
   }
 
   async function chooseFile() {
-    const preparedImport = await runner.run('read', readChosenFile, chooseFile);
+    const preparedImport = await runner.runTask('read', readChosenFile, chooseFile);
     if (preparedImport) setPreview(preparedImport);
   }
 
-  async function confirm(preparedImport: PreparedImport) {
-    const importResult = await runner.run(
+  async function confirmImport(preparedImport: PreparedImport) {
+    const importResult = await runner.runTask(
       'import',
       (task) => commitImport(storage, imageEncoder, preparedImport, task),
-      () => confirm(preparedImport),
+      () => confirmImport(preparedImport),
     );
     if (!importResult) return;
     notifyEntriesChanged();
@@ -72,10 +71,10 @@ export function useDiaryImport(runner: TransferRunner) {
     setResult(importResult);
   }
 
-  function close() {
+  function closeImport() {
     setPreview(null);
     setResult(null);
   }
 
-  return { preview, result, chooseFile, confirm, close };
+  return { preview, result, chooseFile, confirmImport, closeImport };
 }

@@ -4,8 +4,14 @@ import type { DateKey } from './entry';
 
 export type SourceFormat = 'hanamaru' | 'dayOne' | 'daylio' | 'presently' | 'csv';
 
-/** The order of day and month in a date such as 03/04/2024. */
-export type DateOrder = 'dayFirst' | 'monthFirst';
+/** The order of the fields in a date such as 03/04/24. */
+export type DateOrder = 'dayFirst' | 'monthFirst' | 'yearFirst';
+
+/** A date cell's `text`, with the distinct dates that it can mean. */
+export interface AmbiguousDate {
+  text: string;
+  options: { order: DateOrder; date: DateKey }[];
+}
 
 export interface SourcePhoto {
   /** The name of the ZIP member, or null when the file does not contain the photo. */

@@ -9,12 +9,12 @@ import { TransferMenu } from '@/components/transfer/TransferMenu';
 import { TransferStatusCard } from '@/components/transfer/TransferStatusCard';
 import { useDiaryExport } from '@/hooks/useDiaryExport';
 import { useDiaryImport } from '@/hooks/useDiaryImport';
-import { useTransferTask } from '@/hooks/useTransferTask';
+import { useTransferRunner } from '@/hooks/useTransferRunner';
 import { showDialog } from '@/store/dialogStore';
 import type { StackScreenProps } from '@/types/navigation';
 
 export function ExportImportScreen({ navigation }: StackScreenProps<'ExportImport'>) {
-  const runner = useTransferTask();
+  const runner = useTransferRunner();
   const exporter = useDiaryExport(runner);
   const importer = useDiaryImport(runner);
 
@@ -37,7 +37,7 @@ export function ExportImportScreen({ navigation }: StackScreenProps<'ExportImpor
       <Screen header={header}>
         <TransferStatusCard
           status={runner.status}
-          onCancel={runner.cancel}
+          onCancel={runner.cancelTask}
           onClose={runner.dismissFailure}
         />
       </Screen>
@@ -48,8 +48,8 @@ export function ExportImportScreen({ navigation }: StackScreenProps<'ExportImpor
       <Screen header={header} layout="list">
         <ImportPreview
           preview={importer.preview}
-          onConfirm={importer.confirm}
-          onClose={importer.close}
+          onConfirm={importer.confirmImport}
+          onClose={importer.closeImport}
         />
       </Screen>
     );
@@ -60,7 +60,7 @@ export function ExportImportScreen({ navigation }: StackScreenProps<'ExportImpor
         <ImportOutcome
           result={importer.result}
           onOpenDiary={() => navigation.popTo('Tabs', { screen: 'Diary' })}
-          onClose={importer.close}
+          onClose={importer.closeImport}
         />
       </Screen>
     );
@@ -71,7 +71,7 @@ export function ExportImportScreen({ navigation }: StackScreenProps<'ExportImpor
         <ExportResultCard
           file={exporter.file}
           onShare={exporter.shareFile}
-          onClose={exporter.close}
+          onClose={exporter.closeExport}
         />
       ) : (
         <TransferMenu

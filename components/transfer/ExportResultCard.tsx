@@ -2,7 +2,7 @@ import { Button } from '@/components/shared/Button';
 import { Notice } from '@/components/shared/Notice';
 import { StatusCard } from '@/components/shared/StatusCard';
 import type { ExportedFile } from '@/services/transfer/exportFile';
-import { formatCount } from '@/utils/text';
+import { formatCount, formatEntryCount } from '@/utils/text';
 
 import { EncryptionNotice } from './EncryptionNotice';
 
@@ -17,7 +17,7 @@ export function ExportResultCard({ file, onShare, onClose }: ExportResultCardPro
     <StatusCard
       icon="checkmark"
       title="Your file is ready"
-      message={`${file.fileName}\n${formatCount(file.entryCount, 'entry', 'entries')}`}
+      message={`${file.fileName}\n${formatEntryCount(file.entryCount)}`}
     >
       {file.omittedPhotoCount > 0 && (
         <Notice

@@ -1,7 +1,7 @@
 import { Button } from '@/components/shared/Button';
 import { StatusCard } from '@/components/shared/StatusCard';
 import type { ImportResult } from '@/types/transfer';
-import { formatCount } from '@/utils/text';
+import { formatCount, formatEntryCount } from '@/utils/text';
 
 import { OmissionList } from './OmissionList';
 
@@ -17,7 +17,7 @@ export function ImportOutcome({ result, onOpenDiary, onClose }: ImportOutcomePro
   const summary = (
     <StatusCard
       icon="checkmark"
-      title={`${formatCount(entryCount, 'entry', 'entries')} added`}
+      title={`${formatEntryCount(entryCount)} added`}
       message={`Your writing is in your diary${photoText}.`}
     >
       <Button label="Open Diary" onPress={onOpenDiary} />

@@ -6,8 +6,12 @@ import { Notice } from '@/components/shared/Notice';
 import { StatusCard } from '@/components/shared/StatusCard';
 import { useLocale } from '@/hooks/useLocale';
 import type { PreparedImport } from '@/services/transfer/prepareImport';
-import { formatCount } from '@/utils/text';
-import { describeOmissions, describePlan } from '@/utils/transfer/importSummary';
+import { formatEntryCount } from '@/utils/text';
+import {
+  describeIgnoredColumns,
+  describeOmissions,
+  describePlan,
+} from '@/utils/transfer/importSummary';
 import { FORMAT_NAMES } from '@/utils/transfer/transferMessages';
 
 import { OmissionList } from './OmissionList';
@@ -20,9 +24,9 @@ interface ImportPreviewProps {
 
 export function ImportPreview({ preview, onConfirm, onClose }: ImportPreviewProps) {
   const locale = useLocale();
-  const { plan, format, document } = preview;
+  const { plan, format, document, ignoredColumns } = preview;
   const hasEntries = plan.entries.length > 0;
-  const entryCountText = formatCount(plan.entries.length, 'entry', 'entries');
+  const entryCountText = formatEntryCount(plan.entries.length);
 
   const summary = (
     <StatusCard
@@ -36,6 +40,9 @@ export function ImportPreview({ preview, onConfirm, onClose }: ImportPreviewProp
           <AppText variant="label">{value}</AppText>
         </View>
       ))}
+      {ignoredColumns.length > 0 && (
+        <Notice icon="alert-circle-outline" message={describeIgnoredColumns(ignoredColumns)} />
+      )}
       {plan.omissions.length > 0 && (
         <Notice icon="information-circle-outline" message={describeOmissions(plan.omissions)} />
       )}

@@ -5,7 +5,7 @@ import type { IconName } from '@/components/shared/Icon';
 import { ProgressBar } from '@/components/shared/ProgressBar';
 import { StatusCard } from '@/components/shared/StatusCard';
 import { useTheme } from '@/hooks/useTheme';
-import type { TransferKind, TransferStatus } from '@/hooks/useTransferTask';
+import type { TransferKind, TransferStatus } from '@/hooks/useTransferRunner';
 import { describeProgress } from '@/utils/transfer/transferMessages';
 
 const CONTENT: Record<TransferKind, { icon: IconName; title: string; failureTitle: string }> = {
@@ -37,7 +37,7 @@ export function TransferStatusCard({ status, onCancel, onClose }: TransferStatus
     const retryLabel = status.kind === 'read' ? 'Choose another file' : 'Try again';
     return (
       <StatusCard icon="alert-circle-outline" title={failureTitle} message={status.message}>
-        <Button label={retryLabel} onPress={status.retry} />
+        <Button label={retryLabel} onPress={status.retryTask} />
         <Button label="Close" variant="plain" isCompact onPress={onClose} />
       </StatusCard>
     );
@@ -52,7 +52,7 @@ export function TransferStatusCard({ status, onCancel, onClose }: TransferStatus
       {progress && progress.totalCount > 0 ? (
         <ProgressBar label={title} fraction={progress.completedCount / progress.totalCount} />
       ) : (
-        <ActivityIndicator aria-label={title} color={colors.accent} />
+        <ActivityIndicator accessible accessibilityLabel={title} color={colors.accent} />
       )}
       <Button label="Cancel" variant="tinted" isBusy={isCanceling} onPress={onCancel} />
     </StatusCard>

@@ -1,41 +1,35 @@
 import { parse } from 'papaparse';
 
-import type { DateKey } from '@/types/entry';
-import type { DateOrder, SourceEntry, SourceFormat } from '@/types/transfer';
+import type { AmbiguousDate, DateOrder, SourceEntry, SourceFormat } from '@/types/transfer';
+import { getToday } from '@/utils/dateKey';
 import {
   type CsvLayout,
   type CsvRow,
   detectCsvLayout,
   getDateCell,
   isEntryRow,
+  listIgnoredColumns,
   parseCsvEntry,
 } from '@/utils/transfer/csvFormats';
+import { type DateCell, findAmbiguousDate, listPossibleOrders } from '@/utils/transfer/dateOrder';
 import { assertEntryCount, ImportError } from '@/utils/transfer/importError';
-import {
-  type DateReadings,
-  detectDateOrder,
-  parseDateCell,
-  selectDate,
-} from '@/utils/transfer/spreadsheetDate';
+import { parseDateCell, selectDate } from '@/utils/transfer/spreadsheetDate';
 
 import type { TransferTask } from './transferTask';
 
 const ROW_BATCH_SIZE = 1000;
-
-/** A date of the file that exists under both orders. */
-export interface AmbiguousDate extends Record<DateOrder, DateKey> {
-  text: string;
-}
 
 export type DateOrderPrompt = (example: AmbiguousDate) => Promise<DateOrder>;
 
 export interface SourceDiary {
   format: SourceFormat;
   entries: SourceEntry[];
+  /** The headers of the CSV columns whose content is not in `entries`. */
+  ignoredColumns: string[];
 }
 
 interface DatedRow extends CsvRow {
-  readings: DateReadings;
+  dateCell: DateCell;
 }
 
 async function readRows(text: string, layout: CsvLayout, task: TransferTask) {
@@ -50,13 +44,16 @@ async function readRows(text: string, layout: CsvLayout, task: TransferTask) {
       preview: ROW_BATCH_SIZE,
       fastMode: false,
     });
+    // With a given delimiter and no header option, the only errors are MissingQuotes and
+    // InvalidQuotes. An unclosed quote is reported as either, depending on the rows after it.
     const [error] = errors;
-    if (error) throw new ImportError('unclosedQuote', rowNumber + (error.row ?? 0) + 1);
+    if (error) throw new ImportError('malformedQuotes', rowNumber + (error.row ?? 0) + 1);
     for (const cells of data) {
       rowNumber += 1;
       const row = { rowNumber, cells };
       if (!isEntryRow(row, layout)) continue;
-      rows.push({ ...row, readings: parseDateCell(getDateCell(row, layout)) });
+      const dateText = getDateCell(row, layout).trim();
+      rows.push({ ...row, dateCell: { text: dateText, readings: parseDateCell(dateText) } });
     }
     assertEntryCount(rows.length);
     offset = meta.truncated ? offset + meta.cursor : text.length;
@@ -64,21 +61,19 @@ async function readRows(text: string, layout: CsvLayout, task: TransferTask) {
   return rows;
 }
 
+/** Prompts a second time only when no single cell distinguishes all of `orders`. */
 async function resolveDateOrder(
-  rows: DatedRow[],
-  layout: CsvLayout,
+  cells: DateCell[],
+  orders: DateOrder[],
   askDateOrder: DateOrderPrompt,
 ): Promise<DateOrder> {
-  const detectedOrder = detectDateOrder(rows.map((row) => row.readings));
-  if (detectedOrder) return detectedOrder;
-  for (const row of rows) {
-    const { dayFirst, monthFirst } = row.readings;
-    if (dayFirst && monthFirst && dayFirst !== monthFirst) {
-      return askDateOrder({ text: getDateCell(row, layout).trim(), dayFirst, monthFirst });
-    }
-  }
-  // No date depends on the order.
-  return 'dayFirst';
+  const example = findAmbiguousDate(cells, orders);
+  // The remaining orders agree, but only yearFirst reads a date such as 99/03/25.
+  if (!example) return orders.includes('yearFirst') ? 'yearFirst' : (orders[0] ?? 'dayFirst');
+  const { text, options, readings } = example;
+  const chosenDate = selectDate(readings, await askDateOrder({ text, options }));
+  const remainingOrders = orders.filter((order) => selectDate(readings, order) === chosenDate);
+  return resolveDateOrder(cells, remainingOrders, askDateOrder);
 }
 
 /** Returns null when `source` has no header with a date and a text column. */
@@ -91,12 +86,14 @@ export async function readCsvDiary(
   const layout = detectCsvLayout(text);
   if (!layout) return null;
   const rows = await readRows(text, layout, task);
-  const dateOrder = await resolveDateOrder(rows, layout, askDateOrder);
+  const dateCells = rows.map((row) => row.dateCell);
+  const possibleOrders = listPossibleOrders(dateCells, getToday());
+  const dateOrder = await resolveDateOrder(dateCells, possibleOrders, askDateOrder);
 
   // Daylio lists the newest row first, which decides the order within one minute.
   if (layout.format === 'daylio') rows.reverse();
   const entries = await task.mapItems('entries', rows, (row) =>
-    parseCsvEntry(row, selectDate(row.readings, dateOrder), layout),
+    parseCsvEntry(row, selectDate(row.dateCell.readings, dateOrder), layout),
   );
-  return { format: layout.format, entries };
+  return { format: layout.format, entries, ignoredColumns: listIgnoredColumns(rows, layout) };
 }

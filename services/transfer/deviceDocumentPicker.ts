@@ -1,6 +1,7 @@
 import { getDocumentAsync } from 'expo-document-picker';
-import { File, FileMode } from 'expo-file-system';
+import { FileMode } from 'expo-file-system';
 
+import { moveToTemporaryDirectory } from './deviceTemporaryFile';
 import type { DocumentPicker } from './documentPicker';
 
 export function createDeviceDocumentPicker(): DocumentPicker {
@@ -10,7 +11,7 @@ export function createDeviceDocumentPicker(): DocumentPicker {
       const { assets } = await getDocumentAsync({ copyToCacheDirectory: true });
       const asset = assets?.[0];
       if (!asset) return null;
-      const file = new File(asset.uri);
+      const file = await moveToTemporaryDirectory(asset.uri);
       return {
         name: asset.name,
         // Some Android providers report no asset.size.

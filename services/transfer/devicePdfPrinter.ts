@@ -4,6 +4,7 @@ import { printToFileAsync } from 'expo-print';
 
 import { FONT_ASSETS } from '@/constants/fontAssets';
 
+import { moveToTemporaryDirectory } from './deviceTemporaryFile';
 import type { PdfPrinter } from './pdfPrinter';
 
 export function createDevicePdfPrinter(): PdfPrinter {
@@ -23,8 +24,8 @@ export function createDevicePdfPrinter(): PdfPrinter {
         // Android only. The default follows the system font size.
         textZoom: 100,
       });
-      const cacheFile = new File(uri);
-      return cacheFile.bytes().finally(() => cacheFile.delete());
+      const pdfFile = await moveToTemporaryDirectory(uri);
+      return pdfFile.bytes().finally(() => pdfFile.delete());
     },
   };
 }

@@ -112,5 +112,6 @@ export async function readDocument(
   const entries = diaries.flatMap((diary) => diary.entries);
   if (entries.length === 0) throw new ImportError('emptyFile');
   assertEntryCount(entries.length);
-  return { format, entries, members: members ?? new Map() };
+  const ignoredColumns = [...new Set(diaries.flatMap((diary) => diary.ignoredColumns))];
+  return { format, entries, ignoredColumns, members: members ?? new Map() };
 }

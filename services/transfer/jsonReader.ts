@@ -27,7 +27,7 @@ export async function readJsonDiary(
       const entries = await task.mapItems('entries', items, (item, index) =>
         parseEntry(item, index, findPhoto),
       );
-      return { format, entries };
+      return { format, entries, ignoredColumns: [] };
     }
     return null;
   } catch (error) {

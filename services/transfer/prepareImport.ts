@@ -13,6 +13,7 @@ import type { ZipMember } from './zipDirectory';
 export interface PreparedImport {
   document: PickedDocument;
   format: SourceFormat;
+  ignoredColumns: string[];
   members: Map<string, ZipMember>;
   plan: ImportPlan;
 }
@@ -24,11 +25,11 @@ export async function prepareImport(
   askDateOrder: DateOrderPrompt,
   task: TransferTask,
 ): Promise<PreparedImport> {
-  const { format, entries, members } = await readDocument(document, askDateOrder, task);
+  const { entries, ...content } = await readDocument(document, askDateOrder, task);
   const diary = { takenDates: new Set(await listEntryDates(storage.database)), today: getToday() };
   const dayPlans = await task.mapItems('checks', groupByDate(entries), (dayEntries) =>
     planDay(dayEntries, diary),
   );
   task.throwIfCanceled();
-  return { document, format, members, plan: combineDayPlans(dayPlans, entries) };
+  return { ...content, document, plan: combineDayPlans(dayPlans, entries) };
 }

@@ -63,6 +63,15 @@ test('import', async ({ page, expectedConsoleMessages }) => {
   await captureScreenshots(page, 'transfer-imported');
 });
 
+test('import of a spreadsheet', async ({ page }) => {
+  await openEmptyEditor(page);
+  await openExportImport(page);
+  await chooseImportFile(page, 'diary.csv', 'date,entry,Gratitude,Mood\n03/04/24,I ran.,Tea,Good');
+  await captureScreenshots(page, 'transfer-year-first');
+  await getButton(page, '3 April 2024').click();
+  await captureScreenshots(page, 'transfer-ignored-columns');
+});
+
 test('import problems', async ({ page }) => {
   await openEmptyEditor(page);
   await openExportImport(page);

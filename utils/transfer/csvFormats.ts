@@ -16,7 +16,9 @@ const SPACED_DELIMITERS = [', ', '; '];
 const HEADER_SEARCH_LENGTH = 20_000;
 // Normalized column names, in order of preference. Daylio has both full_date and a localized date.
 const DATE_COLUMNS = ['fulldate', 'entrydate', 'date'];
-const TEXT_COLUMNS = ['entrycontent', 'text', 'entry', 'note', 'content', 'notes'];
+const TITLE_COLUMN_PATTERN = /^(?:note)?title$/;
+// A repeated column can be numbered, as in "entry 2", "entry #2" or "entry (2)".
+const TEXT_COLUMN_PATTERN = /^(?:entrycontent|text|entry|notes?|content)(?:[#(.]?\d+\)?)?$/;
 const DEFAULT_TIME = '12:00:00';
 
 export interface CsvLayout {
@@ -25,8 +27,11 @@ export interface CsvLayout {
   /** The header has spaces after its delimiters, so leading spaces are not part of a text. */
   isPadded: boolean;
   headerRowNumber: number;
+  headerCells: string[];
+  /** `headerCells`, normalized. */
   columnNames: string[];
   dateIndex: number;
+  titleIndexes: number[];
   /** A spreadsheet can have several text columns, such as both "entry" and "note". */
   textIndexes: number[];
 }
@@ -40,8 +45,12 @@ function normalizeColumnName(cell: string): string {
   return cell.toLowerCase().replace(/[\s_"':*-]/g, '');
 }
 
-function findColumns(columnNames: string[], candidates: string[]): number[] {
-  return candidates.map((name) => columnNames.indexOf(name)).filter((index) => index >= 0);
+function findDateColumn(columnNames: string[]): number | undefined {
+  return DATE_COLUMNS.map((name) => columnNames.indexOf(name)).find((index) => index >= 0);
+}
+
+function findColumns(columnNames: string[], pattern: RegExp): number[] {
+  return columnNames.flatMap((name, index) => (pattern.test(name) ? [index] : []));
 }
 
 function detectFormat(columnNames: string[]): SourceFormat {
@@ -54,8 +63,8 @@ function detectFormat(columnNames: string[]): SourceFormat {
 function findHeader(rows: string[][], delimiter: string): CsvLayout | null {
   for (const [index, cells] of rows.entries()) {
     const columnNames = cells.map(normalizeColumnName);
-    const [dateIndex] = findColumns(columnNames, DATE_COLUMNS);
-    const textIndexes = findColumns(columnNames, TEXT_COLUMNS);
+    const dateIndex = findDateColumn(columnNames);
+    const textIndexes = findColumns(columnNames, TEXT_COLUMN_PATTERN);
     if (dateIndex === undefined || textIndexes.length === 0) continue;
     const format = detectFormat(columnNames);
     const isPadded = cells.slice(1).every((cell) => cell.startsWith(' '));
@@ -64,8 +73,10 @@ function findHeader(rows: string[][], delimiter: string): CsvLayout | null {
       delimiter,
       isPadded,
       headerRowNumber: index + 1,
+      headerCells: cells,
       columnNames,
       dateIndex,
+      titleIndexes: findColumns(columnNames, TITLE_COLUMN_PATTERN),
       textIndexes,
     };
   }
@@ -109,6 +120,18 @@ export function isEntryRow(row: CsvRow, layout: CsvLayout): boolean {
   );
 }
 
+/** Returns the headers of a generic CSV's columns that have content and are not imported. */
+export function listIgnoredColumns(rows: CsvRow[], layout: CsvLayout): string[] {
+  if (layout.format !== 'csv') return [];
+  const { headerCells, columnNames, dateIndex, titleIndexes, textIndexes } = layout;
+  const importedIndexes = [dateIndex, columnNames.indexOf('time'), ...titleIndexes, ...textIndexes];
+  return headerCells.flatMap((header, index) => {
+    if (importedIndexes.includes(index)) return [];
+    if (rows.every(({ cells }) => isBlank(cells[index] ?? ''))) return [];
+    return createPreview(header) || `Column ${index + 1}`;
+  });
+}
+
 /** Rejoins text in the last column that unquoted delimiters have split. */
 function mergeExtraCells({ cells, rowNumber }: CsvRow, layout: CsvLayout): string[] {
   const lastIndex = layout.columnNames.length - 1;
@@ -127,10 +150,9 @@ export function parseCsvEntry(row: CsvRow, date: DateKey | null, layout: CsvLayo
   const mergedCells = mergeExtraCells(row, layout);
   const cells = layout.isPadded ? mergedCells.map((cell) => cell.trimStart()) : mergedCells;
   const getCell = (columnName: string) => cells[layout.columnNames.indexOf(columnName)] ?? '';
+  const titles = layout.titleIndexes.map((index) => cells[index] ?? '');
   const bodies = layout.textIndexes.map((index) => convertText(cells[index] ?? '', layout.format));
-  const text = [getCell('notetitle'), getCell('title'), ...bodies]
-    .filter((part) => !isBlank(part))
-    .join('\n');
+  const text = [...titles, ...bodies].filter((part) => !isBlank(part)).join('\n');
   const photoNames = layout.format === 'hanamaru' ? getCell('photos').match(/\S+/g) : null;
   const photos = (photoNames ?? []).map(() => ({ memberName: null }));
   const dateCell = getDateCell(row, layout);

@@ -7,7 +7,7 @@ export type ImportErrorCode =
   | 'damagedArchive'
   | 'unsupportedArchive'
   | 'damagedJson'
-  | 'unclosedQuote'
+  | 'malformedQuotes'
   | 'extraColumns'
   | 'newerVersion'
   | 'archiveTooLarge'

@@ -1,7 +1,7 @@
 import type { Locale } from '@/types/locale';
 import type { ImportPlan, Omission } from '@/types/transfer';
 import { formatDate } from '@/utils/dateFormat';
-import { formatCount, formatInteger } from '@/utils/text';
+import { formatCount, formatEntryCount, formatInteger } from '@/utils/text';
 
 import { countPhotos } from './importPlan';
 
@@ -20,11 +20,17 @@ export function describePlan({ entries, joinedDayCount }: ImportPlan, locale: Lo
   ].filter(({ value }) => value !== '');
 }
 
+export function describeIgnoredColumns(headers: string[]): string {
+  const subject = headers.length === 1 ? 'This column' : 'These columns';
+  const quotedHeaders = headers.map((header) => `“${header}”`).join(', ');
+  return `${subject} will be left out: ${quotedHeaders}. To include a column, change its heading to “text” and choose the file again.`;
+}
+
 export function describeOmissions(omissions: Omission[]): string {
   const entryCount = omissions.filter(({ photoCount }) => photoCount === undefined).length;
   const photoCount = omissions.reduce((sum, omission) => sum + (omission.photoCount ?? 0), 0);
   const subjects = [
-    entryCount > 0 ? formatCount(entryCount, 'entry', 'entries') : '',
+    entryCount > 0 ? formatEntryCount(entryCount) : '',
     photoCount > 0 ? formatCount(photoCount, 'photo') : '',
   ].filter((subject) => subject !== '');
   return `${subjects.join(' and ')} will be left out. The details are below.`;

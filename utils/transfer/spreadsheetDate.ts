@@ -18,7 +18,7 @@ const WEEKDAY_PATTERN = /^(?:mon|tue|wed|thu|fri|sat|sun)[a-z]*\.?,? /i;
 const YEAR_FIRST_PATTERN = /^(\d{4})[-/.年] ?(\d\d?)[-/.月] ?(\d\d?)[.日]?$/;
 const COMPACT_PATTERN = /^(\d{4})(\d\d)(\d\d)$/;
 const SERIAL_PATTERN = /^\d{5}(?:[.,]\d+)?$/;
-const YEAR_LAST_PATTERN = /^(\d\d?)[-/.] ?(\d\d?)[-/.] ?(\d{4}|\d\d)$/;
+const NUMERIC_PATTERN = /^(\d\d?)[-/.] ?(\d\d?)[-/.] ?(\d{4}|\d\d?)$/;
 const DAY_MONTH_NAME_PATTERN = /^(\d\d?)(?:st|nd|rd|th)?[-/. ]+([a-z]+)[-/., ]+(\d{4}|\d\d)$/i;
 const MONTH_NAME_DAY_PATTERN = /^([a-z]+)[-/. ]+(\d\d?)(?:st|nd|rd|th)?[-/, ]+(\d{4}|\d\d)$/i;
 
@@ -55,16 +55,18 @@ function normalizeCell(cell: string): string {
 /** Reads the calendar date as written. A time and its UTC offset do not change it. */
 export function parseDateCell(cell: string): DateReadings {
   const text = normalizeCell(cell).replace(TIME_PATTERN, '').replace(WEEKDAY_PATTERN, '');
-  const yearLast = YEAR_LAST_PATTERN.exec(text);
-  if (yearLast) {
-    const [, first, second, year] = yearLast;
+  const fields = NUMERIC_PATTERN.exec(text);
+  if (fields) {
+    const [, first, second, third] = fields;
+    const canStartWithYear = first?.length === 2 && third?.length !== 4;
     return {
-      dayFirst: buildDateKey(year, second, first),
-      monthFirst: buildDateKey(year, first, second),
+      dayFirst: buildDateKey(third, second, first),
+      monthFirst: buildDateKey(third, first, second),
+      yearFirst: canStartWithYear ? buildDateKey(first, second, third) : null,
     };
   }
   const date = parseUnambiguousDate(text);
-  return { dayFirst: date, monthFirst: date };
+  return { dayFirst: date, monthFirst: date, yearFirst: date };
 }
 
 /** Returns the time at the end of `cell` as `HH:mm:ss`, or null. */
@@ -77,14 +79,6 @@ export function parseTimeCell(cell: string): string | null {
     : Number(hourText);
   if (hour > 23 || Number(minute) > 59 || Number(second) > 59) return null;
   return `${String(hour).padStart(2, '0')}:${minute}:${second}`;
-}
-
-/** Returns null when no date settles the order, or when the dates contradict each other. */
-export function detectDateOrder(readings: DateReadings[]): DateOrder | null {
-  const hasDayFirst = readings.some(({ dayFirst, monthFirst }) => dayFirst && !monthFirst);
-  const hasMonthFirst = readings.some(({ dayFirst, monthFirst }) => monthFirst && !dayFirst);
-  if (hasDayFirst === hasMonthFirst) return null;
-  return hasDayFirst ? 'dayFirst' : 'monthFirst';
 }
 
 /** Applies `order` to an ambiguous date. Any other date has only one reading. */

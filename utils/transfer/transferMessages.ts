@@ -68,7 +68,8 @@ const IMPORT_ERROR_MESSAGES: Record<ImportErrorCode, string> = {
   unsupportedArchive:
     'This ZIP file has a password or an unusual compression. Unpack it, then zip it again without a password.',
   damagedJson: 'The JSON in this file is damaged or incomplete. Export or download it again.',
-  unclosedQuote: 'has a quotation mark that is not closed. Correct that row and try again.',
+  malformedQuotes:
+    'has a missing or misplaced quotation mark. Put quotation marks around its whole text, double any inside it, and try again.',
   extraColumns:
     'has more columns than the header. Put quotation marks around its text and try again.',
   newerVersion: 'This file was made by a newer version. Update Hanamaru and try again.',

@@ -7,7 +7,7 @@ import type { Locale } from '@/types/locale';
 import { applyOpacity } from '@/utils/color';
 import { formatDate } from '@/utils/dateFormat';
 import type { ImageSize } from '@/utils/imageSize';
-import { formatCount, formatInteger } from '@/utils/text';
+import { formatCount, formatEntryCount, formatInteger } from '@/utils/text';
 
 import type { PageLayout } from './pageLayout';
 
@@ -104,7 +104,7 @@ function buildMonth(month: string, { entries, locale }: YearBook): string {
   const monthEntries = entries.filter((entry) => entry.date.startsWith(month));
   const monthName = escapeHtml(formatDate(`${month}-01`, 'month', locale));
   return `<section>
-    <h2>${monthName} <small>${formatCount(monthEntries.length, 'entry', 'entries')}</small></h2>
+    <h2>${monthName} <small>${formatEntryCount(monthEntries.length)}</small></h2>
     ${monthEntries.map((entry) => buildEntry(entry, locale)).join('')}
   </section>`;
 }

@@ -23,7 +23,7 @@ async function chooseFile(content, entries = []) {
   return app;
 }
 
-/** Starts an import that waits at its photo until `resume` is called. */
+/** Starts an import that waits at its photo until `resumeImport` is called. */
 async function startBlockedImport() {
   const journal = buildDayOneJson([{ photos: [{ md5: 'aa' }] }]);
   const app = await chooseFile(buildZip({ 'Journal.json': journal, 'photos/aa.jpeg': 'a' }));
@@ -32,11 +32,11 @@ async function startBlockedImport() {
   jest.spyOn(app.services.imageEncoder, 'encodeJpeg').mockReturnValue(encoding);
   await app.press('Add 1 entry');
   await screen.findByText('Photo 1 of 1');
-  const resume = async () => {
+  const resumeImport = async () => {
     finishEncoding({ jpegBytes: Uint8Array.of(1), width: 1, height: 1 });
     await advanceTime(100);
   };
-  return { ...app, resume };
+  return { ...app, resumeImport };
 }
 
 describe('export', () => {
@@ -47,7 +47,7 @@ describe('export', () => {
     expect(screen.getByRole('button', { name: 'Export a year as PDF' })).toBeDisabled();
   });
 
-  it('says that files are not encrypted', async () => {
+  it('shows the notice that exports are not encrypted', async () => {
     await openScreen([buildEntry()]);
 
     expect(await screen.findByText(/Exported files are not encrypted/)).toBeVisible();
@@ -67,6 +67,20 @@ describe('export', () => {
     expect(services.fileSharing.sharedFiles).toMatchObject([
       { uri: 'memory:///temporary/Hanamaru-2025.pdf', mimeType: 'application/pdf' },
     ]);
+  });
+
+  it('labels the activity indicator for screen readers', async () => {
+    const { press, services } = await openScreen([buildEntry()]);
+    jest.spyOn(services.pdfPrinter, 'printPdf').mockReturnValue(new Promise(() => {}));
+
+    await press('Export a year as PDF');
+    await press(/^Export \d{4}$/);
+
+    await screen.findByText('Laying out the pages');
+    expect(screen.getByLabelText('Making your book…').props).toMatchObject({
+      accessible: true,
+      accessibilityLabel: 'Making your book…',
+    });
   });
 
   it('opens no share sheet without a press', async () => {
@@ -94,7 +108,7 @@ describe('export', () => {
     ]);
   });
 
-  it('explains a full disk and succeeds on retry', async () => {
+  it('shows the disk-full error and succeeds on retry', async () => {
     captureLoggedErrors();
     const { press, services } = await openScreen([buildEntry()]);
     services.files.isFull = true;
@@ -117,7 +131,7 @@ describe('import', () => {
     expect(await listEntryDates(database)).toEqual([]);
   });
 
-  it('lists a left-out entry with its date and reason', async () => {
+  it('lists an omitted entry with its date and reason', async () => {
     await chooseFile(CSV, [buildEntry({ date: '2024-03-25' })]);
 
     expect(await screen.findByText('Date already has an entry')).toBeVisible();
@@ -133,7 +147,7 @@ describe('import', () => {
     expect(await screen.findByRole('button', { name: /2 April 2024.*I ran/ })).toBeVisible();
   });
 
-  it('asks which day an ambiguous date is', async () => {
+  it('applies the date order chosen in the dialog', async () => {
     const { press, database } = await chooseFile('date,text\n03/04/2024,I rested.');
 
     await press('4 March 2024');
@@ -143,10 +157,32 @@ describe('import', () => {
     expect(await listEntryDates(database)).toEqual(['2024-03-04']);
   });
 
-  it('says that a file is not UTF-8', async () => {
+  it('shows the encoding error for a file that is not UTF-8', async () => {
     await chooseFile(Buffer.from('date,text\n2024-03-25,Café au lait', 'latin1'));
 
     expect(await screen.findByText(/not UTF-8 text/)).toBeVisible();
+  });
+
+  it('offers the year-first date in the dialog', async () => {
+    const { press } = await chooseFile('date,text\n24/03/25,I rested.\n24/03/26,I ran.');
+
+    await press('25 March 2024');
+
+    expect(await screen.findByText(/25 Mar 2024 – 26 Mar 2024/)).toBeVisible();
+  });
+
+  it('lists the ignored columns in the preview', async () => {
+    await chooseFile('date,entry,gratitude\n2024-03-25,I rested.,Tea');
+
+    expect(await screen.findByText(/This column will be left out: “gratitude”/)).toBeVisible();
+  });
+
+  it('shows the row of a misplaced quotation mark', async () => {
+    await chooseFile('date,text\n2024-03-25,"Great" day');
+
+    expect(
+      await screen.findByText(/Row 2 has a missing or misplaced quotation mark/),
+    ).toBeVisible();
   });
 
   it('returns to the menu when the picker is canceled', async () => {
@@ -173,21 +209,21 @@ describe('import', () => {
   });
 
   it('returns to the preview with no change after Cancel', async () => {
-    const { press, resume, database } = await startBlockedImport();
+    const { press, resumeImport, database } = await startBlockedImport();
 
     await press('Cancel');
-    await resume();
+    await resumeImport();
 
     expect(await screen.findByText('1 entry to add')).toBeVisible();
     expect(await listEntryDates(database)).toEqual([]);
   });
 
   it('stops with no change when the user confirms leaving', async () => {
-    const { press, resume, database } = await startBlockedImport();
+    const { press, resumeImport, database } = await startBlockedImport();
 
     await press('Back');
     await press('Stop');
-    await resume();
+    await resumeImport();
 
     expect(screen.getByText('Cancelled. Your diary has not changed.')).toBeVisible();
     expect(await listEntryDates(database)).toEqual([]);

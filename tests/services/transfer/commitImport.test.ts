@@ -40,7 +40,7 @@ async function expectEmptyStorage(storage) {
   expect(await storage.files.listFileNames('temporary')).toEqual([]);
 }
 
-it('changes nothing in the preview', async () => {
+it('writes nothing during the preview', async () => {
   const { storage } = await prepareCommit();
 
   await expectEmptyStorage(storage);
@@ -112,7 +112,7 @@ it('adds the entry and reports a photo that cannot be decoded', async () => {
   });
 });
 
-it('names every file itself, whatever the ZIP member is called', async () => {
+it('generates file names independently of ZIP member names', async () => {
   const file = '../../hanamaru.db';
   const entry = { ...buildEntry({ date: '2024-03-25' }), photos: [{ file, width: 4, height: 3 }] };
   const json = JSON.stringify({ format: 'hanamaru', version: 1, entries: [entry] });
@@ -127,7 +127,7 @@ it('names every file itself, whatever the ZIP member is called', async () => {
   ]);
 });
 
-it('gives an entry a new id when another date has its id', async () => {
+it('generates a new id when an entry of another date has the same id', async () => {
   const entry = buildEntry({ date: '2024-03-25' });
   const zip = await exportZipBytes(await createTestStorage([entry]));
   const storage = await createTestStorage([{ ...entry, date: '2024-03-26' }]);

@@ -75,6 +75,84 @@ it('reports the row and the value of an unreadable date', async () => {
   ]);
 });
 
+describe('columns', () => {
+  it.each([
+    'Date,Note,Note,Note',
+    'date,entry 1,entry 2,notes',
+    'date,note,Entry #2,text (3)',
+    'date,title,title,text',
+  ])('joins all text columns of %s in file order', async (header) => {
+    expect(await previewTexts(`${header}\n2024-03-25,A,B,C`)).toEqual([['2024-03-25', 'A\nB\nC']]);
+  });
+
+  it.each([
+    ['date,entry,Gratitude\n2024-03-25,A,\n2024-03-26,B,Tea', ['Gratitude']],
+    ['date,,entry\n2024-03-25,Tea,A', ['Column 2']],
+    ['Entry #,date,entry\n1,2024-03-25,A', ['Entry #']],
+    ['date,entry,gratitude\n2024-03-25,A, ', []],
+    ['date,time,title,entry\n2024-03-25,9:00,A,B', []],
+    [`${DAYLIO_HEADER}\n2024-03-25,25 mars,lundi,9:00,good,tea,,,A`, []],
+  ])('reports the ignored columns of %j as %j', async (csv, expectedColumns) => {
+    expect((await previewFile(csv)).ignoredColumns).toEqual(expectedColumns);
+  });
+});
+
+describe('year-first dates', () => {
+  const buildCsv = (dates) => `date,text\n${dates.map((date) => `${date},A`).join('\n')}`;
+  const previewDates = async (dates, askDateOrder?) =>
+    (await previewTexts(buildCsv(dates), { askDateOrder })).map(([date]) => date);
+
+  beforeEach(() => jest.useFakeTimers({ now: new Date(2027, 0, 21), advanceTimers: true }));
+  afterEach(() => jest.useRealTimers());
+
+  it.each([
+    ['yearFirst', ['2024-03-25', '2024-03-26']],
+    ['dayFirst', ['2025-03-24', '2026-03-24']],
+  ])('applies the answer %s to 24/03/25 and 24/03/26', async (order, expectedDates) => {
+    expect(await previewDates(['24/03/25', '24/03/26'], async () => order)).toEqual(expectedDates);
+  });
+
+  it('offers only the possible orders, ignoring an unreadable date', async () => {
+    const askDateOrder = jest.fn(async () => 'yearFirst');
+
+    await previewDates(['yesterday', '24/03/25'], askDateOrder);
+
+    expect(askDateOrder.mock.calls[0][0].options).toEqual([
+      { order: 'dayFirst', date: '2025-03-24' },
+      { order: 'yearFirst', date: '2024-03-25' },
+    ]);
+  });
+
+  it('prompts once, with a date that distinguishes all three orders', async () => {
+    const askDateOrder = jest.fn(async () => 'dayFirst');
+
+    await previewDates(['01/01/24', '02/01/24'], askDateOrder);
+
+    expect(askDateOrder.mock.calls).toMatchObject([[{ text: '02/01/24' }]]);
+  });
+
+  it('prompts again when the first answer fits two orders', async () => {
+    const askDateOrder = jest
+      .fn()
+      .mockResolvedValueOnce('dayFirst')
+      .mockResolvedValue('monthFirst');
+
+    expect(await previewDates(['01/01/24', '04/03/04'], askDateOrder)).toEqual([
+      '2004-04-03',
+      '2024-01-01',
+    ]);
+  });
+
+  it.each([
+    ['is invalid', ['3/25/24'], ['2024-03-25']],
+    ['is invalid for one date', ['24/03/25', '5/03/25'], ['2025-03-05', '2025-03-24']],
+    ['gives a future date', ['24/03/25', '28/03/25'], ['2025-03-24', '2025-03-28']],
+    ['is the only valid order', ['99/03/25'], ['1999-03-25']],
+  ])('does not prompt when yearFirst %s', async (_name, dates, expectedDates) => {
+    expect(await previewDates(dates)).toEqual(expectedDates);
+  });
+});
+
 describe('day and month order', () => {
   it.each([
     ['25/03/2024', '2024-04-03'],
@@ -102,7 +180,15 @@ describe('day and month order', () => {
     await previewTexts('date,text\n25/03/2024,A\n3/26/2024,B\n03/04/2024,C', { askDateOrder });
 
     expect(askDateOrder.mock.calls).toEqual([
-      [{ text: '03/04/2024', dayFirst: '2024-04-03', monthFirst: '2024-03-04' }],
+      [
+        {
+          text: '03/04/2024',
+          options: [
+            { order: 'dayFirst', date: '2024-04-03' },
+            { order: 'monthFirst', date: '2024-03-04' },
+          ],
+        },
+      ],
     ]);
   });
 

@@ -23,7 +23,7 @@ describe.each(TIME_ZONES)('with the device in %s', (deviceTimeZone) => {
     ['2024-01-15T23:30:00-08:00', undefined, '2024-01-15'],
     ['2024-01-15 23:30:00+0000', 'Asia/Tokyo', '2024-01-16'],
     ['2024-01-15T00:30:00+13:00', 'Nowhere/Unknown', '2024-01-15'],
-  ])('dates %s in %s as %s', async (creationDate, timeZone, expectedDate) => {
+  ])('converts %s in %s to the date %s', async (creationDate, timeZone, expectedDate) => {
     setTimeZone(deviceTimeZone);
 
     expect(await readEntryDate({ creationDate, timeZone })).toBe(expectedDate);

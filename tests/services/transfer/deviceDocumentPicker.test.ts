@@ -1,10 +1,19 @@
 import { getDocumentAsync } from 'expo-document-picker';
-import { File } from 'expo-file-system';
 
+import { createDeviceFileStorage } from '@/services/files/deviceFileStorage';
 import { createDeviceDocumentPicker } from '@/services/transfer/deviceDocumentPicker';
 
+import { File, fileContents, resetFileSystem } from '../../support/expoFileSystemMock';
+
+const CACHE_URI = 'file:///cache/DocumentPicker/1.zip';
+
 jest.mock('expo-document-picker', () => ({ getDocumentAsync: jest.fn() }));
-jest.mock('expo-file-system', () => ({ File: jest.fn(), FileMode: { ReadOnly: 'r' } }));
+jest.mock('expo-file-system', () => ({
+  ...require('../../support/expoFileSystemMock'),
+  FileMode: { ReadOnly: 'r' },
+}));
+
+beforeEach(resetFileSystem);
 
 async function pickFile() {
   const bytes = Uint8Array.of(10, 11, 12, 13, 14);
@@ -13,13 +22,13 @@ async function pickFile() {
     readBytes: (length) => bytes.slice(handle.offset, handle.offset + length),
     close: jest.fn(),
   };
-  const file = { exists: true, size: bytes.length, open: () => handle, delete: jest.fn() };
-  jest.mocked(File).mockImplementation(() => file);
+  fileContents.set(CACHE_URI, bytes);
+  File.prototype.open = () => handle;
   jest.mocked(getDocumentAsync).mockResolvedValue({
     canceled: false,
-    assets: [{ name: 'a.zip', uri: 'file:///cache/1.zip' }],
+    assets: [{ name: 'a.zip', uri: CACHE_URI }],
   });
-  return { file, handle, document: await createDeviceDocumentPicker().pickDocument() };
+  return { handle, document: await createDeviceDocumentPicker().pickDocument() };
 }
 
 it('returns null when the picker is canceled', async () => {
@@ -41,10 +50,25 @@ it('reads a range and closes the handle', async () => {
   expect(handle.close).toHaveBeenCalledTimes(1);
 });
 
+it('moves the cache copy to the temporary directory', async () => {
+  await pickFile();
+
+  expect(await createDeviceFileStorage().listFileNames('temporary')).toEqual(['1.zip']);
+  expect(fileContents.has(CACHE_URI)).toBe(false);
+});
+
+it('deletes the cache copy when the move fails', async () => {
+  jest.spyOn(File.prototype, 'move').mockRejectedValueOnce(new Error('ENOSPC'));
+
+  await expect(pickFile()).rejects.toThrow('ENOSPC');
+
+  expect(fileContents.size).toBe(0);
+});
+
 it('deletes the cache copy on release', async () => {
-  const { document, file } = await pickFile();
+  const { document } = await pickFile();
 
   await document.release();
 
-  expect(file.delete).toHaveBeenCalledTimes(1);
+  expect(fileContents.size).toBe(0);
 });

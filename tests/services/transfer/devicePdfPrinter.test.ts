@@ -2,8 +2,9 @@ import { printToFileAsync } from 'expo-print';
 
 import { createDevicePdfPrinter } from '@/services/transfer/devicePdfPrinter';
 
+import { File, fileContents, resetFileSystem } from '../../support/expoFileSystemMock';
+
 const PAGE = { width: 595, height: 842, margin: 56 };
-const mockDeletedUris = [];
 
 jest.mock('expo-print', () => ({
   printToFileAsync: jest.fn(async () => ({ uri: 'file:///cache/Print/1.pdf' })),
@@ -11,17 +12,24 @@ jest.mock('expo-print', () => ({
 jest.mock('expo-asset', () => ({
   Asset: { fromModule: () => ({ downloadAsync: async () => ({ localUri: 'file:///font.ttf' }) }) },
 }));
-jest.mock('expo-file-system', () => ({
-  File: jest.fn((uri) => ({
-    base64: async () => btoa(uri),
-    bytes: async () => Uint8Array.of(37),
-    delete: () => mockDeletedUris.push(uri),
-  })),
-}));
+jest.mock('expo-file-system', () => require('../../support/expoFileSystemMock'));
+
+beforeEach(() => {
+  resetFileSystem();
+  fileContents.set('file:///cache/Print/1.pdf', Uint8Array.of(37));
+});
 
 it('returns the PDF and deletes its cache file', async () => {
   expect([...(await createDevicePdfPrinter().printPdf('<p>', PAGE))]).toEqual([37]);
-  expect(mockDeletedUris).toContain('file:///cache/Print/1.pdf');
+  expect(fileContents.size).toBe(0);
+});
+
+it('reads the PDF from the temporary directory', async () => {
+  const readBytes = jest.spyOn(File.prototype, 'bytes');
+
+  await createDevicePdfPrinter().printPdf('<p>', PAGE);
+
+  expect(readBytes.mock.contexts.at(-1).uri).toBe('file:///cache/temporary/1.pdf');
 });
 
 it('prints at the page size, independently of the system font size', async () => {
@@ -37,6 +45,10 @@ it('prints at the page size, independently of the system font size', async () =>
 });
 
 it('reads a font from its local asset file', async () => {
+  File.prototype.base64 = async function () {
+    return btoa(this.uri);
+  };
+
   expect(await createDevicePdfPrinter().readFontBase64('Lora_400Regular')).toBe(
     btoa('file:///font.ttf'),
   );

@@ -56,7 +56,7 @@ async function exportCsv(text: string) {
   return unzipSync(await exportZipBytes(storage))['entries.csv'];
 }
 
-it('gives identical entries and photo bytes after import into an empty diary', async () => {
+it('restores identical entries and photo bytes after import into an empty diary', async () => {
   await fc.assert(
     fc.asyncProperty(diaryArbitrary, async (diary) => {
       const source = await createStorageWithPhotos(diary);
@@ -70,7 +70,7 @@ it('gives identical entries and photo bytes after import into an empty diary', a
   );
 });
 
-it('gives the same text after import of the CSV alone', async () => {
+it('restores the same text after import of the CSV alone', async () => {
   const texts = textArbitrary.filter((text) => !/[\r\0]/.test(text));
   await fc.assert(
     fc.asyncProperty(texts, async (text) => {
@@ -107,7 +107,7 @@ it('appends each photo before it reads the next', async () => {
   );
 });
 
-it('exports the rest and counts a photo whose file is missing', async () => {
+it('omits and counts a photo whose file is missing', async () => {
   const images = [buildImage(), buildImage()];
   const storage = await createTestStorage([buildEntry({ date: DATE, images })]);
   await storage.files.deleteFile('images', images[0].localPath);

@@ -34,7 +34,7 @@ it('prints only the chosen year, under month headings', async () => {
   ]);
 });
 
-it('prints the earned stars', async () => {
+it('renders the rating as stars', async () => {
   const { html } = await printYear([buildEntry({ text: buildText(50) })]);
 
   expect(html).toMatch(/aria-label="2 stars">(<svg[^>]*><path[^>]*><\/svg>){2}<\/span>/);
@@ -55,7 +55,7 @@ it('uses the chosen font and accent', async () => {
   expect(html).toContain('color: #0A6A69');
 });
 
-it('embeds a small copy of each photo', async () => {
+it('embeds a downscaled copy of each photo', async () => {
   const services = createTestServices();
   const encodeJpeg = jest.spyOn(services.imageEncoder, 'encodeJpeg');
   const image = buildImage();
@@ -80,7 +80,7 @@ it('counts a photo that cannot be read', async () => {
 it.each([
   ['en-GB', 595],
   ['en-US', 612],
-])('gives %s a page width of %i pt', async (languageTag, expectedWidth) => {
+])('selects for %s a page width of %i pt', async (languageTag, expectedWidth) => {
   const services = createTestServices();
   services.system.locale.languageTag = languageTag;
 

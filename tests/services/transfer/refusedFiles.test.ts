@@ -56,9 +56,10 @@ it.each([
 });
 
 it.each([
-  ['unclosedQuote', 'date,text\n2024-03-25,A\n2024-03-26,"B\n2024-03-27,C'],
+  ['malformedQuotes', 'date,text\n2024-03-25,A\n2024-03-26,"Great" day\n2024-03-27,C'],
+  ['malformedQuotes', 'date,text\n2024-03-25,A\n2024-03-26,"B\n2024-03-27,C'],
   ['extraColumns', 'date,text,mood\n2024-03-25,A,good\n2024-03-26,B, then C,good'],
-])('names the row for %s', async (code, csv) => {
+])('reports the rowNumber for %s', async (code, csv) => {
   await expect(previewFile(csv)).rejects.toMatchObject({ code, rowNumber: 3 });
 });
 

@@ -18,7 +18,7 @@ it('reports progress once per time slice', async () => {
   expect(onProgress.mock.calls.map(([progress]) => progress.completedCount)).toEqual([0, 2, 4]);
 });
 
-it('lets an event cancel it between time slices', async () => {
+it('rejects when canceled between time slices', async () => {
   const operation = createSlowOperation();
   const task = new TransferTask();
   setTimeout(() => task.cancel(), 0);

@@ -21,7 +21,7 @@ it.each([
   ['noText', { text: ' \n' }],
   ['noText', { text: '', photos: buildPhotos('a') }],
   ['tooLong', { text: 'a'.repeat(5001) }],
-])('leaves out an entry with reason %s', (reason, overrides) => {
+])('omits an entry with reason %s', (reason, overrides) => {
   const entry = buildSourceEntry(overrides);
 
   expect(planDay([entry], DIARY)).toMatchObject({ entry: null, omissions: [{ reason, entry }] });
@@ -44,7 +44,7 @@ it('joins the entries of one day in time order', () => {
   });
 });
 
-it('continues with later entries after one that does not fit', () => {
+it('continues with later entries after one that exceeds the length limit', () => {
   const day = ['a'.repeat(4000), 'b'.repeat(999), 'c'.repeat(998)].map((text) =>
     buildSourceEntry({ text }),
   );
@@ -73,7 +73,7 @@ it('keeps the first 4 available photos and reports the others', () => {
   ]);
 });
 
-it('either keeps an entry whole or reports it', () => {
+it('either imports an entry untruncated or reports an omission', () => {
   fc.assert(
     fc.property(fc.array(fc.nat(6000), { maxLength: 8 }), (lengths) => {
       const day = lengths.map((length, index) =>

@@ -13,6 +13,8 @@ const DATE_PATTERNS = [
   ['dd.MM.yyyy', 'dayFirst'],
   ['dd/MM/yyyy', 'dayFirst'],
   ['M/d/yy', 'monthFirst'],
+  ['yy/MM/dd', 'yearFirst'],
+  ['yy.M.d', 'yearFirst'],
   ['d MMM yyyy', 'monthFirst'],
   ['dd-MMM-yy', 'monthFirst'],
   ['MMMM d, yyyy', 'dayFirst'],
@@ -48,7 +50,7 @@ it.each([
   '2024',
   '25 March',
 ])('has no reading of "%s"', (cell) => {
-  expect(parseDateCell(cell)).toEqual({ dayFirst: null, monthFirst: null });
+  expect(parseDateCell(cell)).toEqual({ dayFirst: null, monthFirst: null, yearFirst: null });
 });
 
 it.each(['45376', '45376.88'])('reads the serial number %s', (cell) => {

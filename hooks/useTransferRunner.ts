@@ -17,9 +17,9 @@ export type TransferStatus =
       progress: TransferProgress | null;
       isCanceling: boolean;
     }
-  | { state: 'failed'; kind: TransferKind; message: string; retry: () => void };
+  | { state: 'failed'; kind: TransferKind; message: string; retryTask: () => void };
 
-export type TransferRunner = ReturnType<typeof useTransferTask>;
+export type TransferRunner = ReturnType<typeof useTransferRunner>;
 
 function describeError(error: unknown): string {
   if (error instanceof ImportError) return describeImportError(error);
@@ -28,7 +28,7 @@ function describeError(error: unknown): string {
 }
 
 /** Runs one export or import at a time, and cancels it on unmount. */
-export function useTransferTask() {
+export function useTransferRunner() {
   const [status, setStatus] = useState<TransferStatus | null>(null);
   const taskRef = useRef<TransferTask | null>(null);
 
@@ -38,10 +38,10 @@ export function useTransferTask() {
     setStatus((current) => (current?.state === 'running' ? { ...current, ...changes } : current));
 
   /** Resolves with null after a failure or a cancel, and while another task is running. */
-  async function run<Result>(
+  async function runTask<Result>(
     kind: TransferKind,
     operation: (task: TransferTask) => Promise<Result>,
-    retry: () => void,
+    retryTask: () => void,
   ): Promise<Result | null> {
     if (taskRef.current) return null;
     const task = new TransferTask((progress) => updateRunningStatus({ progress }));
@@ -57,7 +57,7 @@ export function useTransferTask() {
         showToast({ message: 'Cancelled. Your diary has not changed.' });
       } else {
         if (!(error instanceof ImportError)) logError(error);
-        setStatus({ state: 'failed', kind, message: describeError(error), retry });
+        setStatus({ state: 'failed', kind, message: describeError(error), retryTask });
       }
       return null;
     } finally {
@@ -65,10 +65,10 @@ export function useTransferTask() {
     }
   }
 
-  function cancel() {
+  function cancelTask() {
     taskRef.current?.cancel();
     updateRunningStatus({ isCanceling: true });
   }
 
-  return { status, run, cancel, dismissFailure: () => setStatus(null) };
+  return { status, runTask, cancelTask, dismissFailure: () => setStatus(null) };
 }
