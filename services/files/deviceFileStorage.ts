@@ -1,6 +1,17 @@
-import { Directory, File, Paths } from 'expo-file-system';
+import { Directory, File, FileMode, Paths } from 'expo-file-system';
 
-import type { FileStorage, StorageDirectory } from './fileStorage';
+import type { Bytes, FileStorage, StorageDirectory } from './fileStorage';
+
+// On a nearly full disk, File.write() truncates silently on Android, and appending with it raises
+// an uncatchable exception on iOS. A file handle throws on both.
+function appendBytes(file: File, bytes: Bytes): void {
+  const handle = file.open(FileMode.Append);
+  try {
+    handle.writeBytes(bytes);
+  } finally {
+    handle.close();
+  }
+}
 
 export function createDeviceFileStorage(): FileStorage {
   const directories: Record<StorageDirectory, Directory> = {
@@ -27,10 +38,12 @@ export function createDeviceFileStorage(): FileStorage {
     readFile: async (directory, fileName) => getFile(directory, fileName).bytes(),
     async writeFile(directory, fileName, bytes) {
       ensureDirectory(directory);
-      getFile(directory, fileName).write(bytes);
+      const file = getFile(directory, fileName);
+      file.create({ overwrite: true });
+      appendBytes(file, bytes);
     },
     async appendFile(directory, fileName, bytes) {
-      getFile(directory, fileName).write(bytes, { append: true });
+      appendBytes(getFile(directory, fileName), bytes);
     },
     async moveFile(source, target, fileName) {
       ensureDirectory(target);

@@ -8,6 +8,8 @@ function joinPath(...parts: PathPart[]) {
   return parts.map((part) => (typeof part === 'string' ? part : part.uri)).join('/');
 }
 
+export const FileMode = { Append: 'wa' };
+
 export const Paths = { document: 'file:///documents', cache: 'file:///cache', join: joinPath };
 
 export class File {
@@ -34,11 +36,20 @@ export class File {
     return fileContents.get(this.uri)!;
   }
 
-  write(bytes: Uint8Array, options?: { append: boolean }) {
+  create(options?: { overwrite: boolean }) {
     if (!directoryUris.has(this.uri.replace(/\/[^/]*$/, '')))
       throw new Error(`ENOENT: ${this.uri}`);
-    const existingBytes = options?.append ? (fileContents.get(this.uri) ?? []) : [];
-    fileContents.set(this.uri, Uint8Array.from([...existingBytes, ...bytes]));
+    if (this.exists && !options?.overwrite) throw new Error(`EEXIST: ${this.uri}`);
+    fileContents.set(this.uri, new Uint8Array());
+  }
+
+  open() {
+    if (!this.exists) throw new Error(`ENOENT: ${this.uri}`);
+    return {
+      writeBytes: (bytes: Uint8Array) =>
+        fileContents.set(this.uri, Uint8Array.from([...fileContents.get(this.uri)!, ...bytes])),
+      close() {},
+    };
   }
 
   delete() {
@@ -46,8 +57,8 @@ export class File {
   }
 
   async move(target: File) {
-    if (target.exists) throw new Error(`EEXIST: ${target.uri}`);
-    target.write(await this.bytes());
+    target.create();
+    fileContents.set(target.uri, await this.bytes());
     this.delete();
   }
 }

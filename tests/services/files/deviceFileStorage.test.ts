@@ -25,6 +25,15 @@ describe.each([
     expect(await files.readFile('temporary', 'a.zip')).toEqual(Uint8Array.of(1, 2));
   });
 
+  it('replaces the content of an existing file', async () => {
+    const files = createStorage();
+    await files.writeFile('staging', 'a.jpg', Uint8Array.of(1, 2));
+
+    await files.writeFile('staging', 'a.jpg', Uint8Array.of(3));
+
+    expect(await files.readFile('staging', 'a.jpg')).toEqual(Uint8Array.of(3));
+  });
+
   it('returns null as the size of a missing file', async () => {
     expect(await createStorage().getFileSize('images', 'a.jpg')).toBeNull();
   });
