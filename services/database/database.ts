@@ -3,6 +3,16 @@ import pLimit from 'p-limit';
 import { MIGRATIONS } from './migrations';
 import type { SqlConnection, SqlExecutor } from './sqlConnection';
 
+const CONNECTION_PRAGMAS = `
+  -- Search scans every entry. Large pages need fewer reads, and 16 MiB of cache holds ten years.
+  PRAGMA page_size = 32768;
+  PRAGMA cache_size = -16384;
+  PRAGMA journal_mode = WAL;
+  PRAGMA foreign_keys = ON;
+  -- Overwrites deleted text instead of leaving it in free pages.
+  PRAGMA secure_delete = ON;
+`;
+
 export interface Database extends SqlExecutor {
   /** `operation` must query through its argument: a query on the `Database` would deadlock. */
   runTransaction<Result>(operation: (transaction: SqlExecutor) => Promise<Result>): Promise<Result>;
@@ -49,10 +59,7 @@ export async function openDatabase(
   connection: SqlConnection,
   migrations = MIGRATIONS,
 ): Promise<Database> {
-  // secure_delete overwrites deleted text instead of leaving it in free pages.
-  await connection.executeScript(
-    'PRAGMA journal_mode = WAL; PRAGMA foreign_keys = ON; PRAGMA secure_delete = ON',
-  );
+  await connection.executeScript(CONNECTION_PRAGMAS);
   await applyMigrations(connection, migrations);
   const enqueue = pLimit(1);
   return {
