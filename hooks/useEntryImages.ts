@@ -23,11 +23,16 @@ export function useEntryImages(
   const { imagePicker, imageEncoder } = useServices();
   const hasLoadedStoredDraft = useStore(store, (state) => state.hasLoadedStoredDraft);
 
+  // Photos that arrive after a discard must not join the content that replaced it.
+  const isSameContent = (resetCount: number) => store.getState().resetCount === resetCount;
+
+  function setPendingImageCount(pendingImageCount: number, resetCount: number) {
+    if (isSameContent(resetCount)) store.setState({ pendingImageCount });
+  }
+
   // One at a time, because a decoded camera photo takes tens of megabytes.
-  async function addImages(uris: string[]) {
-    const { resetCount } = store.getState();
-    const isSameContent = () => store.getState().resetCount === resetCount;
-    store.setState({ pendingImageCount: uris.length });
+  async function addImages(uris: string[], resetCount: number) {
+    setPendingImageCount(uris.length, resetCount);
     for (const [index, uri] of uris.entries()) {
       try {
         const image = await storeImage(
@@ -35,41 +40,45 @@ export function useEntryImages(
           await imageEncoder.encodeJpeg(uri, MAX_IMAGE_EDGE_PX),
         );
         const { draft, updateDraft } = store.getState();
-        if (isSameContent()) updateDraft({ images: [...draft.images, image] });
+        if (isSameContent(resetCount)) updateDraft({ images: [...draft.images, image] });
         else scheduleImageDeletion(storage, [image]);
       } catch (error) {
         logError(error);
         setNotice(isDiskFullError(error) ? 'diskFull' : 'imageUnreadable');
       }
-      if (isSameContent()) store.setState({ pendingImageCount: uris.length - index - 1 });
+      setPendingImageCount(uris.length - index - 1, resetCount);
       await imagePicker.releaseUri(uri).catch(logError);
     }
   }
 
-  const addPendingImages = useEffectEvent(async () =>
-    addImages(await imagePicker.getPendingUris()),
-  );
+  const addPendingImages = useEffectEvent(async () => {
+    const { resetCount } = store.getState();
+    await addImages(await imagePicker.getPendingUris(), resetCount);
+  });
   // Without a stored draft, a pending selection was made for the background, not for an entry.
   useEffect(() => {
     if (hasLoadedStoredDraft) addPendingImages().catch(logError);
   }, [hasLoadedStoredDraft]);
 
   return async (source) => {
-    const { draft, flushDraft, updateDraft } = store.getState();
+    const { draft, resetCount, flushDraft, updateDraft } = store.getState();
     setNotice(null);
+    // iOS closes its picker before iCloud photos have loaded, so Save waits from here on.
+    setPendingImageCount(1, resetCount);
     // Android can kill the app while the picker is open.
     await flushDraft({ includesUnchanged: true });
     try {
       const result = await (source === 'camera'
         ? imagePicker.takePhoto()
         : imagePicker.pickFromLibrary(MAX_IMAGE_COUNT - draft.images.length));
-      if (result.kind === 'picked') await addImages(result.uris);
+      if (result.kind === 'picked') await addImages(result.uris, resetCount);
       else setNotice(source === 'camera' ? 'cameraDenied' : 'libraryDenied');
     } catch (error) {
       logError(error);
       setNotice(isDiskFullError(error) ? 'diskFull' : 'pickerFailed');
     }
+    setPendingImageCount(0, resetCount);
     // Deletes the stored draft again if it is still unchanged.
-    updateDraft({});
+    if (isSameContent(resetCount)) updateDraft({});
   };
 }

@@ -37,6 +37,7 @@ export function EditorHeader({ editor, onSave, onBack }: EditorHeaderProps) {
   const today = useToday();
   const date = useStore(editor.store, (state) => state.draft.date);
   const hasEntry = useStore(editor.store, (state) => state.savedEntry !== null);
+  const isReady = useStore(editor.store, (state) => state.status === 'ready');
   const canSave = useStore(editor.store, selectCanSave);
   const hasRoomForWeekday = useSafeAreaFrame().width >= WEEKDAY_MIN_WIDTH && !onBack;
   const [isPickerOpen, setIsPickerOpen] = useState(false);
@@ -57,6 +58,7 @@ export function EditorHeader({ editor, onSave, onBack }: EditorHeaderProps) {
       {onBack && <IconButton label="Back" icon="chevron-back" onPress={onBack} />}
       <ScalePressable
         aria-label={`Date, ${formatDate(date, 'full', locale)}`}
+        disabled={!isReady}
         onPress={() => setIsPickerOpen(true)}
         style={styles.dateButton}
       >

@@ -148,3 +148,27 @@ it('ignores a pending selection that the editor did not ask for', async () => {
 
   expect(countDraftPhotos()).toBe(0);
 });
+
+it('disables Save until the picker has delivered its selection', async () => {
+  const app = await renderApp({ entries: [buildEntry()] });
+  app.services.imagePicker.pickFromLibrary = () => new Promise(() => {});
+
+  await addPhotos(app);
+
+  expect(screen.getByRole('button', { name: 'Save' })).toBeDisabled();
+});
+
+it('deletes a photo that the picker delivers after Discard', async () => {
+  const app = await renderApp();
+  let resolveSelection;
+  app.services.imagePicker.pickFromLibrary = () =>
+    new Promise((resolve) => (resolveSelection = resolve));
+  await addPhotos(app);
+  await app.press('Stats', 'tab');
+  await app.press('Discard');
+
+  resolveSelection({ kind: 'picked', uris: ['file:///late'] });
+  await advanceTime(1000);
+
+  expect(await app.services.files.listFileNames('images')).toEqual([]);
+});
