@@ -30,6 +30,11 @@ async function loadDiary(services: Services): Promise<StartupState> {
   }
 }
 
+async function deleteLeftoverFiles(storage: DiaryStorage): Promise<void> {
+  await storage.runExclusive(() => clearDirectory(storage.files, 'staging'));
+  await deleteOrphanedImages(storage);
+}
+
 /** Loads fonts, the database and the settings, then hides the splash screen. */
 export function useStartup(services: Services): { state: StartupState; retry: () => void } {
   const [state, setState] = useState<StartupState>({ status: 'loading' });
@@ -48,7 +53,7 @@ export function useStartup(services: Services): { state: StartupState; retry: ()
     if (state.status !== 'loading') services.hideSplashScreen();
     if (state.status !== 'ready') return;
     const timer = setTimeout(
-      () => deleteOrphanedImages(state.storage).catch(logError),
+      () => deleteLeftoverFiles(state.storage).catch(logError),
       CLEANUP_DELAY_MS,
     );
     return () => clearTimeout(timer);

@@ -87,3 +87,13 @@ it('deletes an orphaned image file after start-up', async () => {
 
   expect(await services.files.listFileNames('images')).toEqual([]);
 });
+
+it('deletes the staged files of an interrupted restore after start-up', async () => {
+  const { services } = await renderApp({
+    prepare: ({ files }) => files.writeFile('staging', 'partial.jpg', new Uint8Array(1)),
+  });
+
+  await advanceTime(5000);
+
+  expect(await services.files.listFileNames('staging')).toEqual([]);
+});
