@@ -9,15 +9,15 @@ function subscribeToDateChanges(onChange: () => void): () => void {
   let timer: ReturnType<typeof setTimeout>;
   const scheduleMidnight = () => {
     clearTimeout(timer);
-    timer = setTimeout(notify, startOfTomorrow().getTime() - Date.now());
+    timer = setTimeout(handleDateChange, startOfTomorrow().getTime() - Date.now());
   };
-  const notify = () => {
+  const handleDateChange = () => {
     scheduleMidnight();
     onChange();
   };
   scheduleMidnight();
   // Timers pause in the background, where the time zone can change too.
-  const subscription = AppState.addEventListener('change', notify);
+  const subscription = AppState.addEventListener('change', handleDateChange);
   return () => {
     clearTimeout(timer);
     subscription.remove();

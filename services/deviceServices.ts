@@ -2,27 +2,28 @@ import { getRandomValues } from 'expo-crypto';
 import * as SplashScreen from 'expo-splash-screen';
 import { Appearance, Linking } from 'react-native';
 
-import { createDeviceDictation } from './dictation/deviceDictation';
-import { createDeviceEntrySharing } from './sharing/deviceEntrySharing';
-import { createDeviceNotificationScheduler } from './reminders/deviceNotificationScheduler';
 import { createDeviceAuthentication } from './appLock/deviceAuthentication';
 import { createDeviceScreenPrivacy } from './appLock/deviceScreenPrivacy';
-import { createDeviceSecureStore } from './backup/deviceSecureStore';
 import { createDeviceBackupServer } from './backup/deviceBackupServer';
-import { createDeviceClipboard } from './clipboard/deviceClipboard';
-import { createDeviceDocumentPicker } from './transfer/deviceDocumentPicker';
-import { createDevicePdfPrinter } from './transfer/devicePdfPrinter';
-import { createDeviceFileSharing } from './sharing/deviceFileSharing';
+import { createDeviceSecureStore } from './backup/deviceSecureStore';
 import { createDeviceSubtle } from './backup/deviceSubtle';
+import { createDeviceClipboard } from './clipboard/deviceClipboard';
 import { openDeviceSqlConnection } from './database/deviceSqlConnection';
 import { createDeviceDateTimePicker } from './dateTimePicker/deviceDateTimePicker';
+import { createDeviceDictation } from './dictation/deviceDictation';
 import { createDeviceFileStorage } from './files/deviceFileStorage';
 import { createDeviceHaptics } from './haptics/deviceHaptics';
 import { createDeviceImageEncoder } from './images/deviceImageEncoder';
 import { createDeviceImagePicker } from './images/deviceImagePicker';
 import { getDeviceLocale } from './locale/deviceLocale';
 import { createDeviceNetwork } from './network/deviceNetwork';
+import { createDeviceNotificationScheduler } from './reminders/deviceNotificationScheduler';
+import { createDeviceScreenReader } from './screenReader/deviceScreenReader';
 import type { Services } from './services';
+import { createDeviceEntrySharing } from './sharing/deviceEntrySharing';
+import { createDeviceFileSharing } from './sharing/deviceFileSharing';
+import { createDeviceDocumentPicker } from './transfer/deviceDocumentPicker';
+import { createDevicePdfPrinter } from './transfer/devicePdfPrinter';
 
 export function createDeviceServices(): Services {
   return {
@@ -36,6 +37,7 @@ export function createDeviceServices(): Services {
     hideSplashScreen: SplashScreen.hide,
     openSystemSettings: () => Linking.openSettings(),
     dateTimePicker: createDeviceDateTimePicker(),
+    screenReader: createDeviceScreenReader(),
     haptics: createDeviceHaptics(),
     network: createDeviceNetwork(),
     imagePicker: createDeviceImagePicker(),

@@ -8,6 +8,7 @@ export const reminderSettingsSchema = z.object({
   /** ISO 8601 weekdays: 1 = Monday. */
   weekdays: z.array(z.int().min(1).max(7)).min(1),
   /** The notification requests that this installation last left pending. */
+  /** What the last sync scheduled. Cancellation asks the OS instead, which survives a kill. */
   scheduledIds: z.array(z.string()),
 });
 export type ReminderSettings = z.infer<typeof reminderSettingsSchema>;

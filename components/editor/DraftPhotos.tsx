@@ -51,7 +51,7 @@ export function DraftPhotos({ store }: { store: EditorStore }) {
       ))}
       {Array.from({ length: pendingImageCount }, (_, index) => (
         <View key={index} style={[styles.tile, { backgroundColor: colors.accentTint }]}>
-          <ActivityIndicator aria-label="Adding photo" color={colors.accent} />
+          <ActivityIndicator accessible accessibilityLabel="Adding photo" color={colors.accent} />
         </View>
       ))}
     </ScrollView>

@@ -1,7 +1,7 @@
 import { Image } from 'expo-image';
 import { StatusBar } from 'expo-status-bar';
-import { useState } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { useEffect, useState } from 'react';
+import { AccessibilityInfo, StyleSheet, View } from 'react-native';
 import { GestureDetector } from 'react-native-gesture-handler';
 import Animated from 'react-native-reanimated';
 import { useSafeAreaFrame, useSafeAreaInsets } from 'react-native-safe-area-context';
@@ -32,6 +32,12 @@ function PhotoPager({ images, initialIndex, onClose }: PhotoViewerProps) {
     onIndexChange: setIndex,
     onClose,
   });
+
+  useEffect(() => {
+    AccessibilityInfo.announceForAccessibility(
+      `Photo ${index + 1} of ${images.length}, full screen`,
+    );
+  }, [index, images.length]);
 
   return (
     <View role="dialog" aria-label="Photo viewer" style={styles.viewer}>

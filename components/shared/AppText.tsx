@@ -1,9 +1,10 @@
-import { Text, type TextProps } from 'react-native';
+import type { ComponentPropsWithRef } from 'react';
+import { Text } from 'react-native';
 
 import { useTheme } from '@/hooks/useTheme';
 import type { ColorName, Theme } from '@/utils/theme';
 
-interface AppTextProps extends TextProps {
+interface AppTextProps extends ComponentPropsWithRef<typeof Text> {
   variant?: keyof Theme['textStyles'];
   color?: ColorName;
   isCentered?: boolean;

@@ -1,25 +1,18 @@
-import { useEffect } from 'react';
-import { AccessibilityInfo, StyleSheet, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 import { useDialogStore } from '@/store/dialogStore';
 
 import { AppText } from './AppText';
 import { Button } from './Button';
 import { DialogFrame } from './DialogFrame';
+import { OverlayHeading } from './OverlayHeading';
 
 export function DialogHost() {
   const dialog = useDialogStore((state) => state.dialog);
-
-  useEffect(() => {
-    if (dialog) AccessibilityInfo.announceForAccessibility(dialog.title);
-  }, [dialog]);
-
   if (!dialog) return null;
   return (
     <DialogFrame label={dialog.title} onDismiss={() => dialog.close(null)}>
-      <AppText role="heading" variant="heading" isCentered>
-        {dialog.title}
-      </AppText>
+      <OverlayHeading title={dialog.title} isCentered />
       {dialog.message !== undefined && (
         <AppText color="textSecondary" isCentered>
           {dialog.message}

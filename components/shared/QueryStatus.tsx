@@ -25,7 +25,12 @@ export function QueryStatus({ result }: { result: QueryResult<unknown> }) {
   }
   return (
     <Animated.View entering={FadeIn.delay(SPINNER_DELAY_MS)} style={styles.spinner}>
-      <ActivityIndicator aria-label="Loading" size="large" color={colors.accent} />
+      <ActivityIndicator
+        accessible
+        accessibilityLabel="Loading"
+        size="large"
+        color={colors.accent}
+      />
     </Animated.View>
   );
 }

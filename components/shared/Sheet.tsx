@@ -10,9 +10,9 @@ import { useSafeAreaFrame, useSafeAreaInsets } from 'react-native-safe-area-cont
 import { CARD_GAP, MAX_CONTENT_WIDTH, RADIUS, SCREEN_PADDING } from '@/constants/theme';
 import { useTheme } from '@/hooks/useTheme';
 
-import { AppText } from './AppText';
 import { IconButton } from './IconButton';
 import { Overlay } from './Overlay';
+import { OverlayHeading } from './OverlayHeading';
 
 const CLOSE_ANIMATION_MS = 200;
 
@@ -71,6 +71,8 @@ export function Sheet({
   return (
     <Overlay onDismiss={onClose} isActive={isOpen}>
       <BottomSheet
+        // BottomSheet keeps its position when its container is resized, as in split screen.
+        key={frame.height}
         ref={sheetRef}
         accessible={false}
         accessibilityRole="none"
@@ -90,9 +92,9 @@ export function Sheet({
           <View style={{ backgroundColor: colors.surface }}>
             <View style={[styles.handle, { backgroundColor: colors.track }]} />
             <View style={styles.header}>
-              <AppText role="heading" variant="heading" style={styles.title}>
-                {title}
-              </AppText>
+              <View style={styles.title}>
+                <OverlayHeading title={title} />
+              </View>
               <IconButton label="Close" icon="close" onPress={onClose} />
             </View>
           </View>

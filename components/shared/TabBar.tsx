@@ -1,4 +1,4 @@
-import { StyleSheet, View } from 'react-native';
+import { Platform, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { COMPACT_FONT_SCALE_LIMIT, MAX_CONTENT_WIDTH, RADIUS } from '@/constants/theme';
@@ -15,6 +15,9 @@ const TABS = [
   { name: 'Stats', icon: 'stats-chart' },
   { name: 'Settings', icon: 'settings' },
 ] as const;
+
+// React Native gives the `tab` role no trait on iOS, so VoiceOver would read a tab as plain text.
+const TAB_ROLE = Platform.OS === 'ios' ? 'button' : 'tab';
 
 interface TabBarProps {
   selectedName: string | undefined;
@@ -42,7 +45,7 @@ export function TabBar({ selectedName, onSelect }: TabBarProps) {
           return (
             <ScalePressable
               key={name}
-              role="tab"
+              role={TAB_ROLE}
               aria-label={name}
               aria-selected={isSelected}
               onPress={() => onSelect(name)}

@@ -5,6 +5,7 @@ import Animated, { FadeIn } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { MIN_TOUCH_SIZE, RADIUS } from '@/constants/theme';
+import { useServices } from '@/hooks/useServices';
 import { useTheme } from '@/hooks/useTheme';
 import { dismissToast, useToastStore } from '@/store/toastStore';
 
@@ -18,15 +19,22 @@ const TOOLBAR_CLEARANCE = 88;
 
 export function ToastHost() {
   const { colors } = useTheme();
+  const { screenReader } = useServices();
   const insets = useSafeAreaInsets();
   const toast = useToastStore((state) => state.toast);
 
   useEffect(() => {
     if (!toast) return;
-    AccessibilityInfo.announceForAccessibility(toast.message);
-    const timer = setTimeout(() => dismissToast(toast), TOAST_DURATION_MS);
+    const { message, action } = toast;
+    AccessibilityInfo.announceForAccessibility(
+      action ? `${message}. ${action.label} is available.` : message,
+    );
+    const timer = setTimeout(async () => {
+      // Reaching the action takes a screen reader longer, so the toast then waits for its owner.
+      if (!action || !(await screenReader.isEnabled())) dismissToast(toast);
+    }, TOAST_DURATION_MS);
     return () => clearTimeout(timer);
-  }, [toast]);
+  }, [toast, screenReader]);
 
   if (!toast) return null;
   const { message, action } = toast;

@@ -3,17 +3,17 @@ import { getDeviceLocale } from '@/services/locale/deviceLocale';
 
 import { createFakeServices } from '../fakes/createFakeServices';
 import { SqlFaults } from '../fakes/SqlFaults';
-import { BrowserEntrySharing } from './BrowserEntrySharing';
-import { BrowserSecureStore } from './BrowserSecureStore';
 import { BrowserBackupServer } from './BrowserBackupServer';
 import { BrowserClipboard } from './BrowserClipboard';
 import { BrowserDocumentPicker } from './BrowserDocumentPicker';
-import { BrowserPdfPrinter } from './BrowserPdfPrinter';
+import { BrowserEntrySharing } from './BrowserEntrySharing';
 import { BrowserFileSharing } from './BrowserFileSharing';
 import { BrowserFileStorage } from './BrowserFileStorage';
 import { BrowserImageEncoder } from './BrowserImageEncoder';
 import { BrowserImagePicker } from './BrowserImagePicker';
+import { BrowserPdfPrinter } from './BrowserPdfPrinter';
 import { BrowserPicker } from './BrowserPicker';
+import { BrowserSecureStore } from './BrowserSecureStore';
 
 export async function createPreviewServices() {
   const sqlFaults = new SqlFaults();

@@ -1,22 +1,23 @@
 import type { Services } from '@/services/services';
 import type { Locale } from '@/types/locale';
 
-import { FakeDictation } from './FakeDictation';
-import { FakeEntrySharing } from './FakeEntrySharing';
-import { FakeNotificationScheduler } from './FakeNotificationScheduler';
 import { FakeAuthentication } from './FakeAuthentication';
-import { FakeScreenPrivacy } from './FakeScreenPrivacy';
-import { FakeSecureStore } from './FakeSecureStore';
 import { FakeBackupServer } from './FakeBackupServer';
 import { FakeClipboard } from './FakeClipboard';
-import { FakeDocumentPicker } from './FakeDocumentPicker';
-import { FakePdfPrinter } from './FakePdfPrinter';
-import { FakeFileSharing } from './FakeFileSharing';
 import { FakeDateTimePicker } from './FakeDateTimePicker';
+import { FakeDictation } from './FakeDictation';
+import { FakeDocumentPicker } from './FakeDocumentPicker';
+import { FakeEntrySharing } from './FakeEntrySharing';
+import { FakeFileSharing } from './FakeFileSharing';
 import { FakeHaptics } from './FakeHaptics';
 import { FakeImageEncoder } from './FakeImageEncoder';
 import { FakeImagePicker } from './FakeImagePicker';
 import { FakeNetwork } from './FakeNetwork';
+import { FakeNotificationScheduler } from './FakeNotificationScheduler';
+import { FakePdfPrinter } from './FakePdfPrinter';
+import { FakeScreenPrivacy } from './FakeScreenPrivacy';
+import { FakeScreenReader } from './FakeScreenReader';
+import { FakeSecureStore } from './FakeSecureStore';
 import { FakeSystem } from './FakeSystem';
 import { MemoryFileStorage } from './MemoryFileStorage';
 
@@ -34,6 +35,7 @@ export function createFakeServices(openSqlConnection: Services['openSqlConnectio
     hideSplashScreen: () => system.hideSplashScreen(),
     openSystemSettings: () => system.openSettings(),
     dateTimePicker: new FakeDateTimePicker(),
+    screenReader: new FakeScreenReader(),
     haptics: new FakeHaptics(),
     network: new FakeNetwork(),
     imagePicker: new FakeImagePicker(),

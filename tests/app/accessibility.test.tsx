@@ -86,3 +86,22 @@ it('hides the screen from screen readers while a sheet is open', async () => {
 
   expect(screen.queryByLabelText('Entry text')).toBeNull();
 });
+
+it("moves screen reader focus to a sheet's heading", async () => {
+  const { press, services } = await renderApp();
+
+  await press('Hints');
+  await advanceTime(500);
+
+  expect(services.screenReader.focusCallCount).toBe(1);
+});
+
+it('keeps Undo available beyond 5 s while a screen reader is on', async () => {
+  const { press, services } = await renderApp({ entries: [buildEntry()] });
+  services.screenReader.isOn = true;
+  await press('Eraser');
+
+  await advanceTime(30_000);
+
+  expect(screen.getByRole('button', { name: 'Undo' })).toBeVisible();
+});

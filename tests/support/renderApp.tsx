@@ -1,4 +1,5 @@
 import { act, render, screen, userEvent } from '@testing-library/react-native';
+import { Platform } from 'react-native';
 import { SafeAreaProvider } from 'react-native-safe-area-context';
 
 import { App } from '@/app/App';
@@ -10,6 +11,8 @@ import type { Entry } from '@/types/entry';
 
 import { resetStores } from './storeRegistry';
 import { createTestServices, createTestStorage, type TestServices } from './testServices';
+
+export const TAB_ROLE = Platform.OS === 'ios' ? 'button' : 'tab';
 
 const PHONE_METRICS = {
   frame: { x: 0, y: 0, width: 390, height: 844 },
@@ -61,7 +64,7 @@ export async function launchApp(services: TestServices) {
     >,
     /** Presses the control with this accessible name and lets the result render. */
     async press(name: string | RegExp, role = 'button') {
-      await user.press(await screen.findByRole(role, { name }));
+      await user.press(await screen.findByRole(role === 'tab' ? TAB_ROLE : role, { name }));
       await advanceTime();
     },
     kill,

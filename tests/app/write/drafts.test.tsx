@@ -6,7 +6,7 @@ import { setAppState } from '../../support/appState';
 import { buildEntry, TODAY } from '../../support/builders';
 import { chooseDate } from '../../support/editorActions';
 import { captureLoggedErrors } from '../../support/loggedErrors';
-import { advanceTime, getEntryField, renderApp } from '../../support/renderApp';
+import { advanceTime, getEntryField, renderApp, TAB_ROLE } from '../../support/renderApp';
 
 describe('after a kill', () => {
   it('loses less than a second of continuous typing', async () => {
@@ -86,7 +86,7 @@ describe('Discard changes?', () => {
     await press('Save');
 
     expect((await findEntry(database, TODAY))?.text).toBe('I kept going.');
-    expect(screen.getByRole('tab', { name: 'Stats' })).toBeSelected();
+    expect(screen.getByRole(TAB_ROLE, { name: 'Stats' })).toBeSelected();
   });
 
   it('omits Save when the entry cannot be saved', async () => {

@@ -114,7 +114,7 @@ describe('the schedule', () => {
     expect(screen.getByText(/Keep at least one day/)).toBeVisible();
   });
 
-  it('moves the next reminder on when its time passes', async () => {
+  it('advances the next reminder when its time passes', async () => {
     await openSettings({ settings: { enabled: true, time: '20:15' } });
     expect(screen.getByText('Next: today at 20:15')).toBeVisible();
 
@@ -166,7 +166,7 @@ describe("today's entry", () => {
     expect(listDeliveriesUntil(app.scheduler, '2027-01-28')).toEqual(['2027-01-22', '2027-01-28']);
   });
 
-  it('brings the reminder back when it is deleted', async () => {
+  it('reschedules the reminder when it is deleted', async () => {
     const app = await renderPhone({ settings: { enabled: true } });
     await saveEntryText(app, 'I asked for help.');
 

@@ -160,7 +160,7 @@ describe('card', () => {
     expect(queryPhoto()).not.toBeNull();
   });
 
-  it('holds all of 5,000 characters', async () => {
+  it('renders all of 5,000 characters', async () => {
     const text = 'Well done.'.repeat(500);
     const { press } = await openShareSheet(buildEntry({ text }));
 
