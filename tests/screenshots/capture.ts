@@ -1,4 +1,4 @@
-import type { Page } from '@playwright/test';
+import { expect, type Page } from '@playwright/test';
 
 const OUTPUT_DIRECTORY = 'screenshots';
 const LAYOUT_DELAY_MS = 500;
@@ -24,6 +24,21 @@ async function applyVariant(page: Page, { colorScheme, width, height, fontSize }
   }, fontSize);
 }
 
+/** Lists the controls below 44 pt. A row of seven days may be 36 wide. */
+function listSmallTargets(page: Page) {
+  return page
+    .locator('#phone')
+    .locator('[role=button], [role=tab], [role=radio], [role=switch], [role=checkbox], input')
+    .evaluateAll((controls: HTMLElement[]) =>
+      controls
+        .filter(({ offsetWidth, offsetHeight, ariaLabel }) => {
+          const minWidth = /^[A-Z][a-z]+day\b/.test(ariaLabel ?? '') ? 36 : 44;
+          return offsetWidth > 0 && (offsetWidth < minWidth || offsetHeight < 44);
+        })
+        .map((control) => `${control.ariaLabel}: ${control.offsetWidth} x ${control.offsetHeight}`),
+    );
+}
+
 /**
  * Saves the current state in every variant and ends in light at 390 x 844. For a state that times
  * out, `showState` recreates it in each variant.
@@ -38,5 +53,6 @@ export async function captureScreenshots(
     await showState?.();
     await page.waitForTimeout(LAYOUT_DELAY_MS);
     await page.screenshot({ path: `${OUTPUT_DIRECTORY}/${name}.${variant.name}.png` });
+    expect.soft(await listSmallTargets(page), `${name}.${variant.name}`).toEqual([]);
   }
 }
