@@ -24,6 +24,6 @@ export const FAILURE_MESSAGES: Record<BackupFailure, string> = {
   newerVersion: 'This backup was made by a newer version. Update Hanamaru and try again.',
   revisionChanged: 'Another phone updated this backup just now. Try again to get the latest one.',
   diskFull: 'Your phone is out of space. Free some up, then try again.',
-  cancelled: 'Cancelled. Nothing was changed.',
+  canceled: 'Cancelled. Nothing was changed.',
   unknown: 'Something went wrong, but nothing was lost. Please try again.',
 };

@@ -1,7 +1,7 @@
 import { useEffect } from 'react';
 import { AppState } from 'react-native';
 
-import { isBackupDue } from '@/services/backup/backupState';
+import { isBackupDue, updateDueSince } from '@/services/backup/backupState';
 import { logError } from '@/services/logging';
 import { cancelBackup, startBackup, useBackupRunStore } from '@/store/backupRunStore';
 import { useEntryChangeStore } from '@/store/entryChangeStore';
@@ -26,24 +26,32 @@ const CHANGE_SOURCES = [
   useListSettingsStore,
 ];
 
+/** Also records `dueSince`, whether or not an automatic backup can run. */
 export function useAutomaticBackup(): void {
   const context = useBackupContext();
   const { isConnected, isMetered } = useNetworkStatus();
+  const hasBackup = useBackupInfoStore((state) => state.value.backupId !== null);
   const isAllowed = useBackupInfoStore((state) => allowsAutomaticBackup(state.value));
   const isPaused = useBackupRunStore((state) => state.isAutomaticBackupPaused);
   const isEnabled = isAllowed && !isPaused && isConnected && !isMetered;
 
   useEffect(() => {
-    if (!isEnabled) return;
+    if (!hasBackup) return;
+    const { database } = context.storage;
     let isCurrent = true;
     let timer: ReturnType<typeof setTimeout> | undefined;
 
+    async function recordDueSince() {
+      if (await updateDueSince(database)) await useBackupInfoStore.getState().load(database);
+    }
+
     async function backUpIfDue() {
-      const isDue = await isBackupDue(context.storage.database);
+      await recordDueSince().catch(logError);
+      const isDue = await isBackupDue(database);
       if (!isDue || !isCurrent) return;
       // The running backup took its snapshot before the latest change.
       if (useBackupRunStore.getState().run) scheduleBackup();
-      else await startBackup(context, { isAutomatic: true });
+      else if (isEnabled) await startBackup(context, { isAutomatic: true });
     }
 
     function scheduleBackup() {
@@ -65,7 +73,7 @@ export function useAutomaticBackup(): void {
       appStateSubscription.remove();
       if (useBackupRunStore.getState().run?.isAutomatic) cancelBackup();
     };
-  }, [context, isEnabled]);
+  }, [context, hasBackup, isEnabled]);
 }
 
 /** Stops automatic backup for as long as the calling component is mounted. */

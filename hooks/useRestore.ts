@@ -1,6 +1,6 @@
-import { useEffect, useRef, useState } from 'react';
+import { useCallback, useEffect, useRef, useState } from 'react';
 
-import { assertNotCancelled } from '@/services/backup/backupError';
+import { assertNotCanceled } from '@/services/backup/backupError';
 import type { Credentials } from '@/services/backup/backupLifecycle';
 import { downloadDocument } from '@/services/backup/downloadBackup';
 import {
@@ -13,9 +13,9 @@ import { cancelBackup } from '@/store/backupRunStore';
 import { type DialogAction, showDialog } from '@/store/dialogStore';
 import { notifyEntriesChanged } from '@/store/entryChangeStore';
 import { loadSettingStores } from '@/store/settingStores';
-import type { TransferProgress } from '@/types/backup';
+import type { BackupProgress } from '@/types/backup';
 import type { Locale } from '@/types/locale';
-import { formatRestoreSummary, hasLocalOnlyContent, type RestoreSummary } from '@/utils/backupText';
+import { formatRestoreSummary, hasLocalChanges, type RestoreSummary } from '@/utils/backupText';
 import { formatCount } from '@/utils/text';
 
 import { usePauseAutomaticBackup } from './useAutomaticBackup';
@@ -24,12 +24,12 @@ import { useBackupTask } from './useBackupTask';
 import { useLocale } from './useLocale';
 
 type RestoreStep =
-  { kind: 'form' } | { kind: 'restoring'; progress: TransferProgress | null } | { kind: 'done' };
+  { kind: 'form' } | { kind: 'restoring'; progress: BackupProgress | null } | { kind: 'done' };
 
 const CANCEL_ACTION: DialogAction<'cancel'> = { id: 'cancel', label: 'Cancel', variant: 'plain' };
 
 function confirmRestore(summary: RestoreSummary, locale: Locale) {
-  const canKeep = hasLocalOnlyContent(summary);
+  const canKeep = hasLocalChanges(summary);
   const actions: DialogAction<'keep' | 'replace' | 'cancel'>[] = [
     {
       id: 'replace',
@@ -62,7 +62,13 @@ export function useRestore() {
   const [step, setStep] = useState<RestoreStep>({ kind: 'form' });
   const controllerRef = useRef<AbortController>(null);
   usePauseAutomaticBackup();
-  useEffect(() => () => controllerRef.current?.abort(), []);
+
+  const cancelRestore = useCallback(() => {
+    controllerRef.current?.abort();
+    void discardStagedFiles(context);
+  }, [context]);
+  // Leaving the screen also deletes the files that a failed attempt kept for a retry.
+  useEffect(() => cancelRestore, [cancelRestore]);
 
   async function restore(credentials: Credentials): Promise<void> {
     const { database } = context.storage;
@@ -72,7 +78,7 @@ export function useRestore() {
 
     const backup = await downloadDocument(context, credentials, signal);
     const summary = await summarizeRestore(database, backup.document);
-    assertNotCancelled(signal);
+    assertNotCanceled(signal);
     const actionId = await confirmRestore(summary, locale);
     if (actionId !== 'keep' && actionId !== 'replace') return;
 
@@ -100,9 +106,6 @@ export function useRestore() {
     isRunning,
     failure,
     startRestore: (credentials: Credentials) => runTask(() => restore(credentials)),
-    cancelRestore() {
-      controllerRef.current?.abort();
-      void discardStagedFiles(context);
-    },
+    cancelRestore,
   };
 }

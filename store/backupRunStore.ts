@@ -3,7 +3,7 @@ import { create } from 'zustand';
 import type { BackupContext } from '@/services/backup/backupContext';
 import { backUpDiary, type BackupOptions } from '@/services/backup/uploadBackup';
 import { logError } from '@/services/logging';
-import type { TransferProgress } from '@/types/backup';
+import type { BackupProgress } from '@/types/backup';
 
 import { useBackupInfoStore } from './settingStores';
 
@@ -15,7 +15,7 @@ interface BackupRun {
 interface BackupRunState {
   /** The backup in progress. It continues when the user leaves the Backup screen. */
   run: BackupRun | null;
-  progress: TransferProgress | null;
+  progress: BackupProgress | null;
   /** True while a screen that can replace the diary or the backup ID is open. */
   isAutomaticBackupPaused: boolean;
 }
@@ -47,7 +47,7 @@ export async function startBackup(
   await useBackupInfoStore.getState().load(context.storage.database).catch(logError);
   if (!isCurrent()) return;
   // On a full disk the failure could not be stored, and it must still be shown.
-  if (failure !== 'cancelled') {
+  if (failure !== 'canceled') {
     useBackupInfoStore.setState(({ value }) => ({ value: { ...value, failure } }));
   }
   useBackupRunStore.setState({ run: null, progress: null });

@@ -18,7 +18,7 @@ const backupFailureSchema = z.enum([
   'newerVersion',
   'revisionChanged',
   'diskFull',
-  'cancelled',
+  'canceled',
   'unknown',
 ]);
 export type BackupFailure = z.infer<typeof backupFailureSchema>;
@@ -40,6 +40,8 @@ export const backupInfoSchema = z.object({
   failure: backupFailureSchema.nullable(),
   /** When the first of the consecutive failures occurred. */
   failingSince: z.iso.datetime().nullable(),
+  /** When the app first detected changes that the last backup lacks. */
+  dueSince: z.iso.datetime().nullable().default(null),
   isAutomatic: z.boolean(),
   isSuggestionDismissed: z.boolean(),
 });
@@ -55,11 +57,12 @@ export const DEFAULT_BACKUP_INFO: BackupInfo = {
   missingPhotoCount: 0,
   failure: null,
   failingSince: null,
+  dueSince: null,
   isAutomatic: true,
   isSuggestionDismissed: false,
 };
 
-export interface TransferProgress {
-  transferredCount: number;
+export interface BackupProgress {
+  completedCount: number;
   fileCount: number;
 }

@@ -5,7 +5,7 @@ import { countDaysBetween, toDateKey } from './dateKey';
 
 const MAX_UNCONFIRMED_LOST_ENTRY_COUNT = 3;
 const SUGGESTION_MIN_ENTRY_COUNT = 7;
-const FAILURE_NOTICE_MIN_DAYS = 7;
+const NOTICE_MIN_DAYS = 7;
 
 /** A further automatic attempt cannot succeed after one of these. */
 const PERMANENT_FAILURES: (BackupFailure | null)[] = ['conflict', 'notFound', 'keyMissing'];
@@ -28,7 +28,12 @@ export function allowsAutomaticBackup({ backupId, isAutomatic, failure }: Backup
   return backupId !== null && isAutomatic && !PERMANENT_FAILURES.includes(failure);
 }
 
-export type BackupNoticeKind = 'suggestion' | 'paused' | 'failing';
+export type BackupNoticeKind = 'suggestion' | 'paused' | 'failing' | 'overdue';
+
+function hasNoticeDelayElapsed(timestamp: string | null, today: DateKey): boolean {
+  if (timestamp === null) return false;
+  return countDaysBetween(toDateKey(new Date(timestamp)), today) >= NOTICE_MIN_DAYS;
+}
 
 export function decideBackupNotice(
   info: BackupInfo,
@@ -41,7 +46,6 @@ export function decideBackupNotice(
   }
   const needsUser = info.failure === 'entriesLost' || PERMANENT_FAILURES.includes(info.failure);
   if (info.isAutomatic && needsUser) return 'paused';
-  if (info.failingSince === null) return null;
-  const failingDayCount = countDaysBetween(toDateKey(new Date(info.failingSince)), today);
-  return failingDayCount >= FAILURE_NOTICE_MIN_DAYS ? 'failing' : null;
+  if (hasNoticeDelayElapsed(info.failingSince, today)) return 'failing';
+  return hasNoticeDelayElapsed(info.dueSince, today) ? 'overdue' : null;
 }

@@ -1,10 +1,10 @@
-import type { TransferProgress } from '@/types/backup';
+import type { BackupProgress } from '@/types/backup';
 import type { DateKey } from '@/types/entry';
 import type { Locale } from '@/types/locale';
 
 import { formatTime, formatTimestamp } from './dateFormat';
 import { countDaysBetween, toDateKey } from './dateKey';
-import { formatCount, formatInteger } from './text';
+import { formatCount, formatEntryCount, formatInteger } from './text';
 
 /** In decimal units, as the storage settings of iOS and Android show them. */
 export function formatByteCount(byteCount: number): string {
@@ -21,11 +21,11 @@ export function formatBackupTime(timestamp: string, today: DateKey, locale: Loca
   return dayName ? `${dayName}, ${formatTime(date, locale)}` : formatTimestamp(timestamp, locale);
 }
 
-export function formatTransferProgress(progress: TransferProgress | null): string {
+export function formatBackupProgress(progress: BackupProgress | null): string {
   if (!progress) return 'Getting ready';
-  const { transferredCount, fileCount } = progress;
-  if (transferredCount === fileCount) return 'Saving your entries';
-  return `Photo ${formatInteger(transferredCount + 1)} of ${formatInteger(fileCount)}`;
+  const { completedCount, fileCount } = progress;
+  if (completedCount === fileCount) return 'Saving your entries';
+  return `Photo ${formatInteger(completedCount + 1)} of ${formatInteger(fileCount)}`;
 }
 
 export interface RestoreSummary {
@@ -34,23 +34,45 @@ export interface RestoreSummary {
   localEntryCount: number;
   /** Entries on this phone whose dates the backup lacks. */
   localOnlyEntryCount: number;
+  /** Shared dates whose text or images differ. */
+  differingEntryCount: number;
+  /** Differing dates whose merged text or images exceed the entry limits. */
+  overLimitEntryCount: number;
   hasDraft: boolean;
 }
 
-export function hasLocalOnlyContent({ localOnlyEntryCount, hasDraft }: RestoreSummary): boolean {
-  return localOnlyEntryCount > 0 || hasDraft;
+export function hasLocalChanges(summary: RestoreSummary): boolean {
+  return summary.localOnlyEntryCount > 0 || summary.differingEntryCount > 0 || summary.hasDraft;
+}
+
+function formatLocalOnlyContent({ localOnlyEntryCount, hasDraft }: RestoreSummary): string | null {
+  const items = [
+    ...(localOnlyEntryCount > 0 ? [formatEntryCount(localOnlyEntryCount)] : []),
+    ...(hasDraft ? ['an unsaved draft'] : []),
+  ];
+  if (items.length === 0) return null;
+  return `Only on this phone: ${items.join(' and ')}. You can keep that writing too.`;
+}
+
+function formatDifferingEntries(summary: RestoreSummary): string | null {
+  const { differingEntryCount, overLimitEntryCount } = summary;
+  if (differingEntryCount === 0) return null;
+  const difference =
+    `${formatCount(differingEntryCount, 'day is', 'days are')} different in the backup. ` +
+    'Keeping yours combines both versions';
+  if (overLimitEntryCount === 0) return `${difference}.`;
+  return (
+    `${difference}, but on ${formatCount(overLimitEntryCount, 'day')} they won’t both fit, ` +
+    'so the backup’s text or photos are left out.'
+  );
 }
 
 export function formatRestoreSummary(summary: RestoreSummary, locale: Locale): string {
-  const formatEntryCount = (count: number) => formatCount(count, 'entry', 'entries');
   const backupTime = formatTimestamp(summary.backupCreatedAt, locale);
   const counts =
     `The backup from ${backupTime} has ${formatEntryCount(summary.backupEntryCount)}. ` +
     `This phone has ${formatEntryCount(summary.localEntryCount)}.`;
-  if (!hasLocalOnlyContent(summary)) return counts;
-  const localOnlyItems = [
-    ...(summary.localOnlyEntryCount > 0 ? [formatEntryCount(summary.localOnlyEntryCount)] : []),
-    ...(summary.hasDraft ? ['an unsaved draft'] : []),
-  ];
-  return `${counts}\n\nOnly on this phone: ${localOnlyItems.join(' and ')}. You can keep that writing too.`;
+  return [counts, formatLocalOnlyContent(summary), formatDifferingEntries(summary)]
+    .filter((paragraph) => paragraph !== null)
+    .join('\n\n');
 }

@@ -2,7 +2,7 @@ import { usePreventRemove } from '@react-navigation/native';
 import { useEffect, useState } from 'react';
 
 import { RestoreForm } from '@/components/backup/RestoreForm';
-import { TransferCard } from '@/components/backup/TransferCard';
+import { BackupProgressCard } from '@/components/backup/BackupProgressCard';
 import { Screen } from '@/components/shared/Screen';
 import { ScreenHeader } from '@/components/shared/ScreenHeader';
 import { useRestore } from '@/hooks/useRestore';
@@ -42,12 +42,10 @@ export function RestoreScreen({ navigation }: StackScreenProps<'Restore'>) {
           onSubmit={() => startRestore(credentials)}
         />
       ) : (
-        <TransferCard
+        <BackupProgressCard
           icon="cloud-download-outline"
           title="Restoring…"
-          progress={
-            step.kind === 'restoring' ? step.progress : { transferredCount: 0, fileCount: 0 }
-          }
+          progress={step.kind === 'restoring' ? step.progress : { completedCount: 0, fileCount: 0 }}
           onCancel={cancelRestore}
         />
       )}

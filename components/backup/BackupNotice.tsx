@@ -15,6 +15,7 @@ const MESSAGES: Record<BackupNoticeKind, string> = {
   suggestion: 'Your diary is growing. A backup keeps it safe if you change or lose your phone.',
   paused: 'Automatic backup is paused and needs a decision from you.',
   failing: 'Backups have not worked for a week, so your latest entries are only on this phone.',
+  overdue: 'Some changes have waited a week for a backup, so they are only on this phone.',
 };
 
 export function BackupNotice({ onOpenBackup }: { onOpenBackup: () => void }) {

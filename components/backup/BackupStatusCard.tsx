@@ -11,7 +11,7 @@ import { formatCount } from '@/utils/text';
 
 import { BackupFailureCard } from './BackupFailureCard';
 import { ServerButton } from './ServerButton';
-import { TransferCard } from './TransferCard';
+import { BackupProgressCard } from './BackupProgressCard';
 
 const IDLE_CONTENT = {
   notSetUp: {
@@ -53,7 +53,7 @@ export function BackupStatusCard({ actions, onOpenRestore }: BackupStatusCardPro
 
   if (run) {
     return (
-      <TransferCard
+      <BackupProgressCard
         icon="cloud-upload-outline"
         title="Backing up…"
         progress={progress}

@@ -30,7 +30,7 @@ export function ServerButton({ failure, isDisabled, ...buttonProps }: ServerButt
 }
 
 export function FailureNotice({ failure }: { failure: BackupFailure }) {
-  const isError = failure !== 'cancelled';
+  const isError = failure !== 'canceled';
   return (
     <Notice
       icon={isError ? 'alert-circle-outline' : 'information-circle-outline'}

@@ -51,7 +51,11 @@ export async function createBackupApi(
   signal?: AbortSignal,
 ) {
   const verifier = await deriveVerifier(subtle, key);
-  const send = (method: HttpRequest['method'], path: string, body?: HttpRequest['body']) =>
+  const sendAuthenticatedRequest = (
+    method: HttpRequest['method'],
+    path: string,
+    body?: HttpRequest['body'],
+  ) =>
     sendRequest(server, {
       method,
       path: `/backups/${key.backupId}${path}`,
@@ -61,15 +65,22 @@ export async function createBackupApi(
     });
 
   return {
-    setVerifier: () => send('PUT', '/verifier'),
-    listFiles: async () => parseResponse(server, fileListSchema, await send('GET', '/files')),
-    uploadFile: (fileName: string, bytes: Bytes) => send('PUT', `/files/${fileName}`, bytes),
+    setVerifier: () => sendAuthenticatedRequest('PUT', '/verifier'),
+    listFiles: async () =>
+      parseResponse(server, fileListSchema, await sendAuthenticatedRequest('GET', '/files')),
+    uploadFile: (fileName: string, bytes: Bytes) =>
+      sendAuthenticatedRequest('PUT', `/files/${fileName}`, bytes),
     downloadFile: async (fileName: string) =>
-      new Uint8Array(await send('GET', `/files/${fileName}`)),
+      new Uint8Array(await sendAuthenticatedRequest('GET', `/files/${fileName}`)),
     commitRevision: async (commit: Commit) =>
-      parseResponse(server, commitResultSchema, await send('PUT', '', JSON.stringify(commit))),
-    downloadRevision: async () => parseResponse(server, revisionSchema, await send('GET', '')),
-    deleteBackup: () => send('DELETE', ''),
+      parseResponse(
+        server,
+        commitResultSchema,
+        await sendAuthenticatedRequest('PUT', '', JSON.stringify(commit)),
+      ),
+    downloadRevision: async () =>
+      parseResponse(server, revisionSchema, await sendAuthenticatedRequest('GET', '')),
+    deleteBackup: () => sendAuthenticatedRequest('DELETE', ''),
   };
 }
 

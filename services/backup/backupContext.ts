@@ -1,4 +1,4 @@
-import type { TransferProgress } from '@/types/backup';
+import type { BackupProgress } from '@/types/backup';
 
 import type { DiaryStorage } from '../diaryStorage';
 import type { Services } from '../services';
@@ -10,7 +10,7 @@ export interface BackupContext extends Pick<
   storage: DiaryStorage;
 }
 
-export interface TransferOptions {
+export interface ProgressOptions {
   signal?: AbortSignal;
-  onProgress?: (progress: TransferProgress) => void;
+  onProgress?: (progress: BackupProgress) => void;
 }

@@ -24,6 +24,6 @@ export function reportFailure(error: unknown): BackupFailure {
   return isDiskFullError(error) ? 'diskFull' : 'unknown';
 }
 
-export function assertNotCancelled(signal: AbortSignal | undefined): void {
-  if (signal?.aborted) throw new BackupError('cancelled', 'signal is aborted');
+export function assertNotCanceled(signal: AbortSignal | undefined): void {
+  if (signal?.aborted) throw new BackupError('canceled', 'signal is aborted');
 }

@@ -32,6 +32,18 @@ export async function isBackupDue(executor: SqlExecutor): Promise<boolean> {
   return (await countEntries(executor)) > 0 || (await countLostEntries(executor)) > 0;
 }
 
+/** Sets `dueSince` when a backup has become due, and clears it when none is. True if it changed. */
+export function updateDueSince(database: Database): Promise<boolean> {
+  return database.runTransaction(async (transaction) => {
+    const info = await readSetting(transaction, BACKUP_SETTING);
+    const isDue = await isBackupDue(transaction);
+    const dueSince = isDue ? (info.dueSince ?? new Date().toISOString()) : null;
+    if (dueSince === info.dueSince) return false;
+    await writeSetting(transaction, BACKUP_SETTING, { ...info, dueSince });
+    return true;
+  });
+}
+
 /**
  * Replaces the state of the previous backup with `fields` and the dates of `entries`, and keeps the
  * user's preferences. Returns the previous state.

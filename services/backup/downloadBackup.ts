@@ -3,12 +3,12 @@ import { getDocumentFiles } from '@/utils/backupDocument';
 
 import type { Bytes } from '../files/fileStorage';
 import { type BackupApi, createBackupApi } from './backupApi';
-import type { BackupContext, TransferOptions } from './backupContext';
+import type { BackupContext, ProgressOptions } from './backupContext';
 import { BackupError, hasFailure } from './backupError';
 import { authenticate, type Credentials } from './backupLifecycle';
 import { decryptDocument } from './documentEncryption';
 import { type BackupKey, decryptObject, OBJECT_OVERHEAD_BYTES } from './encryption';
-import { transferFiles } from './transferFiles';
+import { processFiles } from './processFiles';
 
 /** A decrypted and validated revision whose files are still on the server. */
 export interface RemoteBackup {
@@ -58,7 +58,7 @@ async function downloadObject(
 export async function stageFiles(
   context: BackupContext,
   { key, revisionId, document }: RemoteBackup,
-  { signal, onProgress }: TransferOptions,
+  { signal, onProgress }: ProgressOptions,
 ) {
   const { files } = context.storage;
   const api = await createBackupApi(context, key, signal);
@@ -77,7 +77,7 @@ export async function stageFiles(
     return plaintext !== null;
   }
 
-  const damagedFileNames = await transferFiles(fileNames, stageFile, onProgress);
+  const damagedFileNames = await processFiles(fileNames, stageFile, onProgress);
   return {
     stagedFileNames: fileNames.filter((fileName) => !damagedFileNames.has(fileName)),
     damagedFileNames,

@@ -1,7 +1,7 @@
 import type { BackupFailure } from '@/types/backup';
 
 import type { Bytes } from '../files/fileStorage';
-import { assertNotCancelled, BackupError } from './backupError';
+import { assertNotCanceled, BackupError } from './backupError';
 import type { BackupServer } from './backupServer';
 
 const TIMEOUT_STEP_MS = 15_000;
@@ -43,21 +43,21 @@ export async function sendRequest(
 ): Promise<ArrayBuffer> {
   const { method, path, body, signal } = request;
   if (server.url === null) throw new BackupError('notConfigured', 'BackupServer.url is null');
-  assertNotCancelled(signal);
+  assertNotCanceled(signal);
 
   const controller = new AbortController();
   const abort = () => controller.abort();
   signal?.addEventListener('abort', abort);
   let timer = setTimeout(abort, calculateTimeoutMs(body?.length ?? 0));
 
-  async function exchange(): Promise<ArrayBuffer> {
+  async function fetchResponseBody(): Promise<ArrayBuffer> {
     const response = await server.fetch(`${server.url}${path}`, {
       method,
       body,
       headers: createHeaders(request),
       signal: controller.signal,
     });
-    assertNotCancelled(controller.signal);
+    assertNotCanceled(controller.signal);
     clearTimeout(timer);
     timer = setTimeout(abort, calculateTimeoutMs(Number(response.headers.get('Content-Length'))));
     const responseBody = await response.arrayBuffer();
@@ -70,10 +70,10 @@ export async function sendRequest(
     // On Android, expo/fetch never settles arrayBuffer() once the body is interrupted.
     return await new Promise((resolve, reject) => {
       controller.signal.addEventListener('abort', reject);
-      exchange().then(resolve, reject);
+      fetchResponseBody().then(resolve, reject);
     });
   } catch (error) {
-    assertNotCancelled(signal);
+    assertNotCanceled(signal);
     if (controller.signal.aborted) throw new BackupError('timeout', `${method} timed out`);
     throw error instanceof BackupError ? error : new BackupError('unreachable', `${method} failed`);
   } finally {

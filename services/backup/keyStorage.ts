@@ -19,7 +19,7 @@ export function storeBackupKey(
 /** Loads the key of the backup ID in SQLite. Other keys are ignored: they outlive a reinstall. */
 export async function loadBackupKey(context: BackupContext): Promise<BackupKey> {
   const { backupId } = await readSetting(context.storage.database, BACKUP_SETTING);
-  if (backupId === null) throw new BackupError('cancelled', 'backupId is null');
+  if (backupId === null) throw new BackupError('canceled', 'backupId is null');
   const storedKey = await context.secureStore.getItem(getItemKey(backupId));
   if (storedKey === null) throw new BackupError('keyMissing', 'No masterKey for backupId');
   return { backupId, masterKey: context.backupServer.codec.decodeBase64(storedKey) };

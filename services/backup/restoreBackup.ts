@@ -1,18 +1,20 @@
 import type { BackupInfo } from '@/types/backup';
 import type { BackupDocument } from '@/types/backupDocument';
+import type { Entry } from '@/types/entry';
 import { omitDocumentFiles } from '@/utils/backupDocument';
+import { compareEntries, hasSameContent, mergeContent, mergeEntries } from '@/utils/backupMerge';
 import type { RestoreSummary } from '@/utils/backupText';
 
 import type { SqlExecutor } from '../database/sqlConnection';
 import {
   ALL_DATES,
-  countEntries,
   deleteEntryRows,
+  findEntry,
   insertEntries,
-  listEntryDates,
+  listEntries,
 } from '../entries/entryRepository';
-import { clearDirectory } from '../files/fileStorage';
-import { scheduleImageDeletion } from '../images/imageCleanup';
+import { clearDirectory, isDiskFullError } from '../files/fileStorage';
+import { deleteOrphanedImages, scheduleImageDeletion } from '../images/imageCleanup';
 import { logError } from '../logging';
 import {
   APPEARANCE_SETTING,
@@ -22,14 +24,14 @@ import {
   REMINDER_SETTING,
 } from '../settings/settingDefinitions';
 import { readSetting, writeSetting } from '../settings/settingsRepository';
-import type { BackupContext, TransferOptions } from './backupContext';
-import { assertNotCancelled } from './backupError';
+import type { BackupContext, ProgressOptions } from './backupContext';
+import { assertNotCanceled } from './backupError';
 import { readChangeCount, replaceBackupState } from './backupState';
 import { type RemoteBackup, stageFiles } from './downloadBackup';
 import { deleteReplacedKey, storeBackupKey } from './keyStorage';
 
-interface RestoreOptions extends TransferOptions {
-  /** Keeps the draft, and the entries whose dates the backup lacks. */
+interface RestoreOptions extends ProgressOptions {
+  /** Merges the backup into the local entries and the draft instead of replacing them. */
   keepsLocalEntries: boolean;
   /** Resolves with true to restore without the damaged photos, and with false to cancel. */
   confirmDamagedPhotos(damagedPhotoCount: number): Promise<boolean>;
@@ -39,13 +41,12 @@ export async function summarizeRestore(
   executor: SqlExecutor,
   document: BackupDocument,
 ): Promise<RestoreSummary> {
-  const backupDates = new Set(document.entries.map((entry) => entry.date));
-  const localDates = await listEntryDates(executor);
+  const localEntries = await listEntries(executor, ALL_DATES);
   return {
     backupCreatedAt: document.createdAt,
-    backupEntryCount: backupDates.size,
-    localEntryCount: localDates.length,
-    localOnlyEntryCount: localDates.filter((date) => !backupDates.has(date)).length,
+    backupEntryCount: document.entries.length,
+    localEntryCount: localEntries.length,
+    ...compareEntries(document.entries, localEntries),
     hasDraft: (await readSetting(executor, DRAFT_SETTING)) !== null,
   };
 }
@@ -59,39 +60,40 @@ async function replaceSettings(transaction: SqlExecutor, document: BackupDocumen
   await writeSetting(transaction, DEVICE_SETTING, { ...deviceState, onboarded: true });
 }
 
+/** Saving a draft replaces its date's entry, so the draft must include what the restore adds. */
+async function mergeDraft(transaction: SqlExecutor, backupEntries: Entry[]): Promise<void> {
+  const draft = await readSetting(transaction, DRAFT_SETTING);
+  const backupEntry = backupEntries.find((entry) => entry.date === draft?.date);
+  if (!draft || !backupEntry) return;
+  const localEntry = await findEntry(transaction, draft.date);
+  if (localEntry && hasSameContent(localEntry, mergeContent(backupEntry, localEntry))) return;
+  await writeSetting(transaction, DRAFT_SETTING, { ...draft, ...mergeContent(backupEntry, draft) });
+}
+
 /** Returns the previous backup state. */
 async function replaceDiary(
   transaction: SqlExecutor,
   { key, revisionId, document, sizeBytes }: RemoteBackup,
   keepsLocalEntries: boolean,
 ): Promise<BackupInfo> {
-  if (keepsLocalEntries) {
-    await transaction.query('DELETE FROM entries WHERE date IN (SELECT value FROM json_each(?))', [
-      JSON.stringify(document.entries.map((entry) => entry.date)),
-    ]);
-  } else {
-    await deleteEntryRows(transaction, ALL_DATES);
-    await writeSetting(transaction, DRAFT_SETTING, null);
-  }
-  await insertEntries(transaction, document.entries);
+  const localEntries = keepsLocalEntries ? await listEntries(transaction, ALL_DATES) : [];
+  if (keepsLocalEntries) await mergeDraft(transaction, document.entries);
+  else await writeSetting(transaction, DRAFT_SETTING, null);
+  await deleteEntryRows(transaction, ALL_DATES);
+  await insertEntries(transaction, mergeEntries(document.entries, localEntries));
   await replaceSettings(transaction, document);
 
-  const hasKeptEntries = (await countEntries(transaction)) > document.entries.length;
   const fields = {
     backupId: key.backupId,
     revisionId,
-    backedUpChangeCount: hasKeptEntries ? null : await readChangeCount(transaction),
+    backedUpChangeCount: keepsLocalEntries ? null : await readChangeCount(transaction),
     lastBackupAt: document.createdAt,
     lastSizeBytes: sizeBytes,
   };
   return replaceBackupState(transaction, fields, document.entries);
 }
 
-/**
- * Replaces the diary with `backup`. The SQLite commit is the swap: a rejection means that the diary
- * is unchanged. Resolves with false when the user declines to restore without damaged photos.
- */
-export function restoreBackup(
+function applyBackup(
   context: BackupContext,
   backup: RemoteBackup,
   options: RestoreOptions,
@@ -104,11 +106,11 @@ export function restoreBackup(
     }
     const document = omitDocumentFiles(backup.document, damagedFileNames);
 
-    assertNotCancelled(options.signal);
+    assertNotCanceled(options.signal);
     const previousFileNames = await files.listFileNames('images');
     for (const fileName of stagedFileNames) await files.moveFile('staging', 'images', fileName);
     await storeBackupKey(context, backup.key);
-    assertNotCancelled(options.signal);
+    assertNotCanceled(options.signal);
     const previousInfo = await database.runTransaction((transaction) =>
       replaceDiary(transaction, { ...backup, document }, options.keepsLocalEntries),
     );
@@ -117,13 +119,35 @@ export function restoreBackup(
     await clearDirectory(files, 'staging').catch(logError);
     scheduleImageDeletion(
       context.storage,
-      previousFileNames.map((localPath) => ({ localPath })),
+      [...previousFileNames, ...stagedFileNames].map((localPath) => ({ localPath })),
     );
     return true;
   });
 }
 
-/** Frees the space of a restore that the user has cancelled. Never rejects. */
+/** Deletes the decrypted files of an unfinished restore. Never rejects. */
 export function discardStagedFiles({ storage }: BackupContext): Promise<void> {
   return storage.runExclusive(() => clearDirectory(storage.files, 'staging')).catch(logError);
+}
+
+/**
+ * Replaces the diary with `backup`. The SQLite commit is the swap: a rejection means that the diary
+ * is unchanged. Resolves with false when the user declines to restore without damaged photos.
+ * Downloaded files remain for a retry, unless the disk is full.
+ */
+export async function restoreBackup(
+  context: BackupContext,
+  backup: RemoteBackup,
+  options: RestoreOptions,
+): Promise<boolean> {
+  try {
+    return await applyBackup(context, backup, options);
+  } catch (error) {
+    if (isDiskFullError(error)) {
+      await discardStagedFiles(context);
+      // When the commit failed, the files are already in `images`.
+      await deleteOrphanedImages(context.storage).catch(logError);
+    }
+    throw error;
+  }
 }

@@ -7,21 +7,21 @@ import { logError } from '../logging';
 import { BACKUP_SETTING } from '../settings/settingDefinitions';
 import { readSetting, updateSetting } from '../settings/settingsRepository';
 import { type BackupApi, createBackupApi } from './backupApi';
-import type { BackupContext, TransferOptions } from './backupContext';
+import type { BackupContext, ProgressOptions } from './backupContext';
 import { BackupError, hasFailure, reportFailure } from './backupError';
 import { recordFailure, replaceBackupState } from './backupState';
 import { encryptDocument } from './documentEncryption';
 import { type BackupKey, encryptObject } from './encryption';
 import { loadBackupKey } from './keyStorage';
 import { readSnapshot } from './snapshot';
-import { transferFiles } from './transferFiles';
+import { processFiles } from './processFiles';
 
-export interface BackupOptions extends TransferOptions {
+export interface BackupOptions extends ProgressOptions {
   /** The failure that the user chose to override. `conflict` overrides `entriesLost` too. */
   override?: 'entriesLost' | 'conflict';
 }
 
-interface Upload extends TransferOptions {
+interface Upload extends ProgressOptions {
   context: BackupContext;
   key: BackupKey;
   api: BackupApi;
@@ -42,15 +42,15 @@ function uploadNewFiles(upload: Upload, storedFileNames: Set<string>): Promise<S
     await api.uploadFile(fileName, await encryptObject(context, key, fileName, plaintext));
     return true;
   }
-  return transferFiles(newFileNames, uploadFile, onProgress);
+  return processFiles(newFileNames, uploadFile, onProgress);
 }
 
-async function uploadRevision(upload: Upload, replacesOtherPhone: boolean): Promise<void> {
+async function uploadRevision(upload: Upload, overwritesForeignRevision: boolean): Promise<void> {
   const { context, key, api } = upload;
   const { database, createId } = context.storage;
   const info = await readSetting(database, BACKUP_SETTING);
   const stored = await api.listFiles();
-  if (!replacesOtherPhone && !isOwnRevision(info, stored.revisionId)) {
+  if (!overwritesForeignRevision && !isOwnRevision(info, stored.revisionId)) {
     throw new BackupError('conflict', 'Another phone committed the current revisionId');
   }
 
@@ -116,7 +116,7 @@ export function backUpDiary(
       return null;
     } catch (error) {
       const failure = reportFailure(error);
-      if (failure !== 'cancelled') await recordFailure(database, failure).catch(logError);
+      if (failure !== 'canceled') await recordFailure(database, failure).catch(logError);
       return failure;
     }
   });

@@ -55,7 +55,7 @@ test('check 11, Offline backup: disables "Back up now" and shows "No connection"
   await expect(page.getByText('No connection')).toBeVisible();
 });
 
-test('check 12, Restore on a new install: only the right passphrase brings everything back', async ({
+test('check 12, Restore on a new install: restores all data only with the correct passphrase', async ({
   page,
   browser,
 }) => {

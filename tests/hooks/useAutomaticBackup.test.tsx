@@ -101,8 +101,8 @@ it('does not run while Restore is open', async () => {
 it('lets the user save during an upload, and backs that entry up afterwards', async () => {
   const { app, countBackedUpEntries } = await launchBackedUpApp(addEntry);
   let releaseCommit;
-  const stopIntercepting = interceptRequests(app.services, COMMIT, (send) =>
-    new Promise((resolve) => (releaseCommit = resolve)).then(send),
+  const stopIntercepting = interceptRequests(app.services, COMMIT, (forwardRequest) =>
+    new Promise((resolve) => (releaseCommit = resolve)).then(forwardRequest),
   );
   await advanceTime(BACKUP_DELAY_MS);
   await waitUntil(() => expect(releaseCommit).toBeDefined());
@@ -116,7 +116,7 @@ it('lets the user save during an upload, and backs that entry up afterwards', as
   expect(await countBackedUpEntries()).toBe(7);
 });
 
-it('never replaces the backup of another phone, and says so in Diary', async () => {
+it('does not overwrite a foreign revision, and shows the paused notice', async () => {
   const { app, countBackedUpEntries } = await launchBackedUpApp(async (phone, credentials) => {
     const otherPhone = await openPhone(server.createServices());
     await restorePhone(otherPhone, credentials);
@@ -131,7 +131,7 @@ it('never replaces the backup of another phone, and says so in Diary', async () 
   expect(screen.getByText(/Automatic backup is paused/)).toBeVisible();
 });
 
-it('waits for the user after 4 entries were lost', async () => {
+it('does not run when lostEntryCount is 4', async () => {
   const { countBackedUpEntries } = await launchBackedUpApp(async (phone) => {
     for (const entry of entries.slice(1)) await deleteEntry(phone.storage, entry);
   });
@@ -151,4 +151,57 @@ it('stops after a 404', async () => {
   await runAutomaticBackup();
 
   expect(fetch).not.toHaveBeenCalled();
+});
+
+describe('on a metered connection', () => {
+  const DAY_MS = 24 * 60 * 60 * 1000;
+  const OVERDUE_MESSAGE = /waited a week for a backup/;
+
+  async function advanceDays(dayCount: number) {
+    await setAppState('background');
+    await runAutomaticBackup(0);
+    jest.setSystemTime(Date.now() + dayCount * DAY_MS);
+    await setAppState('active');
+    await runAutomaticBackup();
+  }
+
+  async function launchMeteredApp(prepare?) {
+    const { app } = await launchBackedUpApp(prepare);
+    act(() => app.services.network.setStatus({ isMetered: true }));
+    return app;
+  }
+
+  it.each([
+    [6, 0],
+    [7, 1],
+  ])('%i days after a change shows %i overdue notices', async (dayCount, expectedCount) => {
+    const app = await launchMeteredApp(addEntry);
+
+    await advanceDays(dayCount);
+    await app.press('Diary', 'tab');
+
+    expect(screen.queryAllByText(OVERDUE_MESSAGE)).toHaveLength(expectedCount);
+  });
+
+  it('shows no notice for a new change 30 days after the last backup', async () => {
+    const app = await launchMeteredApp();
+    await advanceDays(30);
+
+    await saveEntryText(app, 'I rested.');
+    await runAutomaticBackup();
+    await app.press('Diary', 'tab');
+
+    expect(screen.queryByText(OVERDUE_MESSAGE)).toBeNull();
+  });
+
+  it('hides the overdue notice after a backup', async () => {
+    const app = await launchMeteredApp(addEntry);
+    await advanceDays(7);
+
+    act(() => app.services.network.setStatus({ isMetered: false }));
+    await runAutomaticBackup();
+    await app.press('Diary', 'tab');
+
+    expect(screen.queryByText(OVERDUE_MESSAGE)).toBeNull();
+  });
 });

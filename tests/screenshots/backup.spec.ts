@@ -16,8 +16,8 @@ test.use({ permissions: ['clipboard-write'] });
 const TOAST_DURATION_MS = 6000;
 const CORS_HEADERS = { 'Access-Control-Allow-Origin': '*' };
 
-/** Lets 4 photo transfers through and holds the others. Returns the function that releases them. */
-async function holdPhotoTransfers(page: Page) {
+/** Forwards 4 photo requests and blocks the others. Returns the function that releases them. */
+async function blockPhotoRequests(page: Page) {
   let release;
   const releasePromise = new Promise((resolve) => (release = resolve));
   let requestCount = 0;
@@ -49,11 +49,11 @@ test('set-up and first backup', async ({ page }) => {
   await page.getByText('Note these down').waitFor();
   await captureScreenshots(page, 'backup-setup-credentials');
 
-  const releaseTransfers = await holdPhotoTransfers(page);
+  const releaseRequests = await blockPhotoRequests(page);
   await finishSetup(page);
   await page.getByText('Photo 5 of 12').waitFor();
   await captureScreenshots(page, 'backup-uploading');
-  releaseTransfers();
+  releaseRequests();
   await page.getByText('Your diary is backed up').waitFor();
   await captureScreenshots(page, 'backup-done');
   await getButton(page, 'Delete backup').click();
@@ -85,6 +85,33 @@ test('backup failures', async ({ page, expectedConsoleMessages }) => {
   await captureScreenshots(page, 'backup-paused-notice');
 });
 
+test('lost entries', async ({ page }) => {
+  await openPreview(page, 'demo');
+  await createBackup(page);
+  await page.clock.fastForward(TOAST_DURATION_MS);
+  await page.evaluate(async () => {
+    const connection = await window.preview.services.openSqlConnection();
+    await connection.query('DELETE FROM entries', []);
+  });
+  await getButton(page, 'Back up now').click();
+  await getButton(page, 'Back up anyway').waitFor();
+  await captureScreenshots(page, 'backup-entries-lost');
+});
+
+test('missing photos', async ({ page }) => {
+  await openPreview(page, 'demo');
+  await openBackup(page);
+  await page.evaluate(async () => {
+    const { files } = window.preview.services;
+    const fileNames = await files.listFileNames('images');
+    for (const fileName of fileNames.slice(0, 2)) await files.deleteFile('images', fileName);
+  });
+  await getButton(page, 'Back').click();
+  await createBackup(page);
+  await page.clock.fastForward(TOAST_DURATION_MS);
+  await captureScreenshots(page, 'backup-missing-photos');
+});
+
 test('no server address', async ({ page }) => {
   await openPreview(page, 'demo');
   await setServerUrl(page, null);
@@ -113,11 +140,11 @@ test('restore', async ({ page, expectedConsoleMessages }) => {
     (route) => route.fulfill({ body: 'damaged', headers: CORS_HEADERS }),
     { times: 2 },
   );
-  const releaseTransfers = await holdPhotoTransfers(page);
+  const releaseRequests = await blockPhotoRequests(page);
   await getButton(page, 'Replace').click();
   await page.getByText('Photo 5 of 12').waitFor();
   await captureScreenshots(page, 'restore-downloading');
-  releaseTransfers();
+  releaseRequests();
   await getButton(page, 'Restore the rest').waitFor();
   await captureScreenshots(page, 'restore-damaged-photos');
 });

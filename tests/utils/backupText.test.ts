@@ -21,17 +21,33 @@ it.each([
   expect(formatBackupTime(new Date(localTime).toISOString(), '2020-03-21', LOCALE)).toBe(expected);
 });
 
-it('formatRestoreSummary names the entries and the draft that the backup lacks', () => {
+describe('formatRestoreSummary', () => {
   const summary = {
     backupCreatedAt: new Date('2020-03-19T21:06').toISOString(),
     backupEntryCount: 1200,
     localEntryCount: 3,
-    localOnlyEntryCount: 1,
-    hasDraft: true,
+    localOnlyEntryCount: 0,
+    differingEntryCount: 0,
+    overLimitEntryCount: 0,
+    hasDraft: false,
   };
 
-  expect(formatRestoreSummary(summary, LOCALE)).toBe(
-    'The backup from 19 Mar 2020, 21:06 has 1,200 entries. This phone has 3 entries.\n\n' +
+  it.each([
+    [
+      { localOnlyEntryCount: 1, hasDraft: true },
       'Only on this phone: 1 entry and an unsaved draft. You can keep that writing too.',
-  );
+    ],
+    [
+      { differingEntryCount: 1 },
+      '1 day is different in the backup. Keeping yours combines both versions.',
+    ],
+    [
+      { differingEntryCount: 3, overLimitEntryCount: 2 },
+      '3 days are different in the backup. Keeping yours combines both versions, but on 2 days they won’t both fit, so the backup’s text or photos are left out.',
+    ],
+  ])('appends a paragraph for %j', (overrides, expectedParagraph) => {
+    expect(formatRestoreSummary({ ...summary, ...overrides }, LOCALE)).toBe(
+      `The backup from 19 Mar 2020, 21:06 has 1,200 entries. This phone has 3 entries.\n\n${expectedParagraph}`,
+    );
+  });
 });

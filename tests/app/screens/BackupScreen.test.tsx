@@ -99,7 +99,7 @@ it.each([
   [404, /no longer on the server/],
   [413, /larger than the backup server allows/],
   [429, /too many attempts/],
-])('explains status %i', async (status, expectedMessage) => {
+])('shows the failure message for status %i', async (status, expectedMessage) => {
   const { app } = await renderBackupScreen();
   interceptRequests(app.services, COMMIT, async () => ({
     status,
@@ -132,7 +132,7 @@ it('disables backup in a build with no server address', async () => {
   expect(screen.getByRole('button', { name: 'Back up now' })).toBeDisabled();
 });
 
-it('asks before replacing the newer backup of another phone', async () => {
+it('requires confirmation to overwrite a foreign revision', async () => {
   const { app, credentials } = await renderBackupScreen(async (_, credentials) => {
     const otherPhone = await openPhone(server.createServices(), [buildEntry()]);
     await restorePhone(otherPhone, credentials, { keepsLocalEntries: true });
@@ -148,7 +148,7 @@ it('asks before replacing the newer backup of another phone', async () => {
   expect((await readRestoredDiary(server.createServices(), credentials)).entries).toEqual(entries);
 });
 
-it('asks before backing up a diary that has lost its entries', async () => {
+it('requires confirmation to back up after entriesLost', async () => {
   const { app, credentials } = await renderBackupScreen(async (phone) => {
     for (const entry of entries) await deleteEntry(phone.storage, entry);
   });
@@ -161,7 +161,7 @@ it('asks before backing up a diary that has lost its entries', async () => {
   expect((await readRestoredDiary(server.createServices(), credentials)).entries).toEqual([]);
 });
 
-it('asks for the passphrase again when the key is gone', async () => {
+it('asks for the passphrase again when the key is missing', async () => {
   const { app } = await renderBackupScreen((phone) => phone.secureStore.items.clear());
   await app.press('Back up now');
   await waitForText('Enter your passphrase');

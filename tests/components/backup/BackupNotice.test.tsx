@@ -15,7 +15,7 @@ async function renderDiary(entryCount: number, backupInfo = {}) {
   return app;
 }
 
-it('suggests nothing with 6 entries', async () => {
+it('shows no suggestion with 6 entries', async () => {
   await renderDiary(6);
 
   expect(screen.queryByText('Set up backup')).toBeNull();

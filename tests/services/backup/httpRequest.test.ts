@@ -52,7 +52,7 @@ it('cancels a stalled download at once and aborts its request', async () => {
 
   controller.abort();
 
-  expect(await getFailureAfter()).toBe('cancelled');
+  expect(await getFailureAfter()).toBe('canceled');
   expect(fetch.mock.calls[0][1].signal.aborted).toBe(true);
 });
 

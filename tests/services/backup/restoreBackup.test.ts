@@ -40,7 +40,7 @@ async function createPhones(backupEntries, localEntries = []) {
   return { source, credentials, target: await openPhone(server.createServices(), localEntries) };
 }
 
-it('carries over entries, photos, the custom background and the settings', async () => {
+it('restores entries, photos, the custom background and the settings', async () => {
   const text = '今日はよく頑張った 👩🏽‍🔬\n"); DROP TABLE entries; --\\';
   const source = await openPhone(server.createServices(), [
     ...buildDiary([4, 0, 1]),
@@ -110,19 +110,73 @@ it('deletes the replaced entries, their photos and the draft', async () => {
   expect(await readSetting(target.storage.database, DRAFT_SETTING)).toBeNull();
 });
 
-it('with keepsLocalEntries, keeps the draft and the dates that the backup lacks', async () => {
-  const [entries, localEntries] = [buildDiary([1]), buildDiary([2, 1], 'Local')];
-  const { credentials, target } = await createPhones(entries, localEntries);
-  await writeSetting(target.storage.database, DRAFT_SETTING, DRAFT);
+describe('with keepsLocalEntries', () => {
+  async function restoreAndKeep(backupEntries, localEntries, draft = null) {
+    const { credentials, target } = await createPhones(backupEntries, localEntries);
+    await writeSetting(target.storage.database, DRAFT_SETTING, draft);
+    await restorePhone(target, credentials, { keepsLocalEntries: true });
+    return target;
+  }
 
-  await restorePhone(target, credentials, { keepsLocalEntries: true });
+  it('keeps the draft and the dates that the backup lacks', async () => {
+    const entries = buildDiary([1, 1]);
 
-  expect((await readDiary(target)).entries).toEqual([entries[0], localEntries[1]]);
-  expect(await readSetting(target.storage.database, DRAFT_SETTING)).toEqual(DRAFT);
-  expect(await isBackupDue(target.storage.database)).toBe(true);
+    const target = await restoreAndKeep([entries[0]], [entries[1]], DRAFT);
+
+    expect((await readDiary(target)).entries).toEqual(entries);
+    expect(await readSetting(target.storage.database, DRAFT_SETTING)).toEqual(DRAFT);
+  });
+
+  it('merges the text and images of a shared date and leaves a backup due', async () => {
+    const [[backupEntry], [localEntry]] = [buildDiary([1]), buildDiary([2], 'Local')];
+
+    const target = await restoreAndKeep([backupEntry], [localEntry]);
+
+    expect((await readDiary(target)).entries).toMatchObject([
+      {
+        text: `${backupEntry.text}\n\n${localEntry.text}`,
+        images: [...backupEntry.images, ...localEntry.images],
+      },
+    ]);
+    expect(await isBackupDue(target.storage.database)).toBe(true);
+  });
+
+  it('deletes downloaded files that exceed the image limit', async () => {
+    const target = await restoreAndKeep(buildDiary([2]), buildDiary([3]));
+
+    expect(await target.files.listFileNames('images')).toHaveLength(3);
+  });
+
+  it('merges a restored entry into the draft of the same date', async () => {
+    const target = await restoreAndKeep([buildEntry({ text: 'Restored' })], [], DRAFT);
+
+    const draft = await readSetting(target.storage.database, DRAFT_SETTING);
+    expect(draft.text).toBe('Restored\n\nNot saved yet');
+  });
+
+  it('does not change a draft whose entry is unchanged', async () => {
+    const target = await restoreAndKeep([buildEntry()], [buildEntry()], DRAFT);
+
+    expect(await readSetting(target.storage.database, DRAFT_SETTING)).toEqual(DRAFT);
+  });
 });
 
-it('downloads no photo that the phone has or that is staged whole', async () => {
+it.each([
+  ['a download', (phone) => [phone.files, 'writeFile']],
+  ['the commit', (phone) => [phone.secureStore, 'setItem']],
+])('deletes the downloaded files when the disk fills before %s', async (_, selectMethod) => {
+  const { credentials, target } = await createPhones(buildDiary([2]));
+  await target.files.writeFile('staging', buildImage().localPath, new Uint8Array(10));
+  const diskFullError = new Error('ENOSPC: no space left on device');
+  jest.spyOn(...selectMethod(target)).mockRejectedValueOnce(diskFullError);
+
+  await expect(restorePhone(target, credentials)).rejects.toBe(diskFullError);
+
+  expect(await target.files.listFileNames('staging')).toEqual([]);
+  expect(await target.files.listFileNames('images')).toEqual([]);
+});
+
+it('downloads no photo that the phone has or that is fully staged', async () => {
   const images = [buildImage(), buildImage(), buildImage()];
   const [present, staged, truncated] = images.map((image) => image.localPath);
   const { source, credentials, target } = await createPhones([buildEntry({ images })]);
@@ -189,10 +243,10 @@ describe('credentials', () => {
     { passphrase: 'another passphrase' },
     { backupId: 'AAAA-AAAA-AAAA' },
     { backupId: '../health' },
-  ])('fails with incorrectCredentials for %j', async (mistake) => {
+  ])('fails with incorrectCredentials for %j', async (overrides) => {
     const { credentials, target } = await createPhones(buildDiary([0]));
 
-    await expect(downloadDocument(target, { ...credentials, ...mistake })).rejects.toMatchObject({
+    await expect(downloadDocument(target, { ...credentials, ...overrides })).rejects.toMatchObject({
       failure: 'incorrectCredentials',
     });
   });

@@ -32,14 +32,14 @@ describe('revisions', () => {
     return { phones: [phone, otherPhone], credentials };
   }
 
-  it('lets one of two simultaneous commits win and reports a conflict for the other', async () => {
+  it('accepts one of two concurrent commits and reports a conflict for the other', async () => {
     const { phones, credentials } = await createTwoPhones();
     const waitingCommits = [];
     for (const phone of phones) {
-      interceptRequests(phone, COMMIT, (send) =>
+      interceptRequests(phone, COMMIT, (forwardRequest) =>
         new Promise((release) => {
           if (waitingCommits.push(release) === 2) waitingCommits.forEach((resolve) => resolve());
-        }).then(send),
+        }).then(forwardRequest),
       );
     }
 
@@ -51,7 +51,7 @@ describe('revisions', () => {
     );
   });
 
-  it('replaces the revision of another phone only with the conflict override', async () => {
+  it('overwrites a foreign revision only with the conflict override', async () => {
     const { phones, credentials } = await createTwoPhones();
     await backUpDiary(phones[1]);
 
@@ -65,8 +65,8 @@ describe('revisions', () => {
 
   it('recognizes its own revision after a lost commit response', async () => {
     const { phone } = await createConfiguredPhone(server.createServices(), buildDiary([1]));
-    const stopIntercepting = interceptRequests(phone, COMMIT, (send) =>
-      send().then(() => Promise.reject(new TypeError('Connection reset'))),
+    const stopIntercepting = interceptRequests(phone, COMMIT, (forwardRequest) =>
+      forwardRequest().then(() => Promise.reject(new TypeError('Connection reset'))),
     );
     expect(await backUpDiary(phone)).toBe('unreachable');
     stopIntercepting();
@@ -81,16 +81,16 @@ describe('revisions', () => {
       buildDiary([1]),
     );
     const delayedCommits = [];
-    const stopDelaying = interceptRequests(phone, COMMIT, async (send) => {
-      delayedCommits.push(send);
+    const stopDelaying = interceptRequests(phone, COMMIT, async (forwardRequest) => {
+      delayedCommits.push(forwardRequest);
       throw new TypeError('Connection reset');
     });
     await backUpDiary(phone);
     stopDelaying();
     await seedEntries(phone.storage, [buildEntry({ images: [buildImage()] })]);
-    interceptRequests(phone, COMMIT, async (send) => {
+    interceptRequests(phone, COMMIT, async (forwardRequest) => {
       await delayedCommits.pop()?.();
-      return send();
+      return forwardRequest();
     });
 
     expect(await backUpDiary(phone)).toBeNull();

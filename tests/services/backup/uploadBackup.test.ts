@@ -38,13 +38,13 @@ describe('files', () => {
     expect(uploadedFileNames).toEqual([image.localPath]);
   });
 
-  it('has 4 photos in flight at most', async () => {
+  it('runs at most 4 concurrent uploads', async () => {
     const { phone } = await createConfiguredPhone(server.createServices(), buildDiary([4, 4, 4]));
     const inFlightCounts = [];
     let inFlightCount = 0;
-    interceptRequests(phone, FILE_UPLOAD, (send) => {
+    interceptRequests(phone, FILE_UPLOAD, (forwardRequest) => {
       inFlightCounts.push(++inFlightCount);
-      return send().finally(() => (inFlightCount -= 1));
+      return forwardRequest().finally(() => (inFlightCount -= 1));
     });
 
     await backUpDiary(phone);
@@ -55,8 +55,8 @@ describe('files', () => {
   it('resumes after a cancellation, which it does not record as a failure', async () => {
     const { phone } = await createConfiguredPhone(server.createServices(), buildDiary([4, 4, 4]));
     const controller = new AbortController();
-    const onProgress = ({ transferredCount }) => transferredCount === 6 && controller.abort();
-    expect(await backUpDiary(phone, { signal: controller.signal, onProgress })).toBe('cancelled');
+    const onProgress = ({ completedCount }) => completedCount === 6 && controller.abort();
+    expect(await backUpDiary(phone, { signal: controller.signal, onProgress })).toBe('canceled');
     expect(await readBackupInfo(phone)).toMatchObject({ failure: null, lastBackupAt: null });
     const uploadedFileNames = recordFileRequests(phone, FILE_UPLOAD);
 
@@ -65,7 +65,7 @@ describe('files', () => {
     expect(uploadedFileNames.length).toBeLessThanOrEqual(6);
   });
 
-  it('leaves out and reports a photo whose file is gone', async () => {
+  it('omits and reports a photo whose file is missing', async () => {
     const entries = buildDiary([2]);
     const { phone, credentials } = await createConfiguredPhone(server.createServices(), entries);
     await phone.files.deleteFile('images', entries[0].images[0].localPath);
@@ -77,7 +77,7 @@ describe('files', () => {
     expect(diary.entries[0].images).toEqual([entries[0].images[1]]);
   });
 
-  it('keeps a photo that is gone from the phone when the server has it', async () => {
+  it('keeps a photo that is missing locally when the server has it', async () => {
     const entries = buildDiary([1]);
     const { phone, credentials } = await createBackedUpPhone(server.createServices(), entries);
     await phone.files.deleteFile('images', entries[0].images[0].localPath);
@@ -92,8 +92,8 @@ describe('files', () => {
   it('keeps the photos of an entry that is deleted during the upload', async () => {
     const entries = buildDiary([4, 4]);
     const { phone, credentials } = await createConfiguredPhone(server.createServices(), entries);
-    interceptRequests(phone, FILE_UPLOAD, (send) =>
-      deleteEntry(phone.storage, entries[1]).then(send),
+    interceptRequests(phone, FILE_UPLOAD, (forwardRequest) =>
+      deleteEntry(phone.storage, entries[1]).then(forwardRequest),
     );
 
     await backUpDiary(phone);
@@ -103,7 +103,7 @@ describe('files', () => {
     );
   });
 
-  it('fails with tooLarge when the server refuses a file', async () => {
+  it('fails with tooLarge when the server rejects a file', async () => {
     const { phone } = await createConfiguredPhone(server.createServices(), [
       buildEntry({ images: [buildImage({ bytes: 2000 })] }),
     ]);
@@ -142,7 +142,7 @@ describe('isBackupDue', () => {
 
   it('stays true for a change made after the snapshot', async () => {
     const { phone } = await createConfiguredPhone(server.createServices(), buildDiary([0]));
-    interceptRequests(phone, COMMIT, (send) => writeToday(phone).then(send));
+    interceptRequests(phone, COMMIT, (forwardRequest) => writeToday(phone).then(forwardRequest));
 
     expect(await backUpDiary(phone)).toBeNull();
 

@@ -99,12 +99,12 @@ export async function readRestoredDiary(services: TestServices, credentials) {
 
 /**
  * Passes the requests that match `pattern`, such as `PUT /files/`, to `handleRequest`, which calls
- * `send` to forward one. The backup ID is removed before matching. Returns the function that ends this.
+ * `forwardRequest` to forward one. The backup ID is removed before matching. Returns the function that ends this.
  */
 export function interceptRequests(
   { backupServer }: Pick<Phone, 'backupServer'>,
   pattern: RegExp,
-  handleRequest: (send: () => Promise<Response>, url: string) => Promise<Response>,
+  handleRequest: (forwardRequest: () => Promise<Response>, url: string) => Promise<Response>,
 ) {
   const { fetch } = backupServer;
   backupServer.fetch = (url, init) => {
@@ -117,9 +117,9 @@ export function interceptRequests(
 /** Returns a live list of the file names in the requests that match `pattern`. */
 export function recordFileRequests(phone: Pick<Phone, 'backupServer'>, pattern: RegExp) {
   const fileNames: string[] = [];
-  interceptRequests(phone, pattern, (send, url) => {
+  interceptRequests(phone, pattern, (forwardRequest, url) => {
     fileNames.push(url.split('/').at(-1));
-    return send();
+    return forwardRequest();
   });
   return fileNames;
 }
