@@ -51,20 +51,16 @@ function formatLocalOnlyContent({ localOnlyEntryCount, hasDraft }: RestoreSummar
     ...(hasDraft ? ['an unsaved draft'] : []),
   ];
   if (items.length === 0) return null;
-  return `Only on this phone: ${items.join(' and ')}. You can keep that writing too.`;
+  return `Only on this phone: ${items.join(' and ')}.`;
 }
 
 function formatDifferingEntries(summary: RestoreSummary): string | null {
   const { differingEntryCount, overLimitEntryCount } = summary;
   if (differingEntryCount === 0) return null;
-  const difference =
-    `${formatCount(differingEntryCount, 'day is', 'days are')} different in the backup. ` +
-    'Keeping yours combines both versions';
-  if (overLimitEntryCount === 0) return `${difference}.`;
-  return (
-    `${difference}, but on ${formatCount(overLimitEntryCount, 'day')} they won’t both fit, ` +
-    'so the backup’s text or photos are left out.'
-  );
+  const dayCountText = formatCount(differingEntryCount, 'day differs', 'days differ');
+  const explanation = `${dayCountText}. Keeping yours combines both versions.`;
+  if (overLimitEntryCount === 0) return explanation;
+  return `${explanation} On ${formatCount(overLimitEntryCount, 'day')} only your text or photos will fit.`;
 }
 
 export function formatRestoreSummary(summary: RestoreSummary, locale: Locale): string {

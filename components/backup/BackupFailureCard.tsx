@@ -42,8 +42,8 @@ function FailureActions({ backupId, failure, actions, onOpenRestore }: BackupFai
     case 'entriesLost':
       return (
         <>
-          <ServerButton label="Back up anyway" onPress={actions.backUpDespiteLoss} />
-          <Button label="Restore them" variant="tinted" onPress={onOpenRestore} />
+          <ServerButton label="Restore them" onPress={onOpenRestore} />
+          <Button label="Back up anyway" variant="danger" onPress={actions.backUpDespiteLoss} />
         </>
       );
     case 'notFound':

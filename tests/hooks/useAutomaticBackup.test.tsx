@@ -189,6 +189,7 @@ describe('on a metered connection', () => {
 
     await saveEntryText(app, 'I rested.');
     await runAutomaticBackup();
+    await app.press('Back');
     await app.press('Diary', 'tab');
 
     expect(screen.queryByText(OVERDUE_MESSAGE)).toBeNull();

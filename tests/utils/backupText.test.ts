@@ -35,15 +35,12 @@ describe('formatRestoreSummary', () => {
   it.each([
     [
       { localOnlyEntryCount: 1, hasDraft: true },
-      'Only on this phone: 1 entry and an unsaved draft. You can keep that writing too.',
+      'Only on this phone: 1 entry and an unsaved draft.',
     ],
-    [
-      { differingEntryCount: 1 },
-      '1 day is different in the backup. Keeping yours combines both versions.',
-    ],
+    [{ differingEntryCount: 1 }, '1 day differs. Keeping yours combines both versions.'],
     [
       { differingEntryCount: 3, overLimitEntryCount: 2 },
-      '3 days are different in the backup. Keeping yours combines both versions, but on 2 days they won’t both fit, so the backup’s text or photos are left out.',
+      '3 days differ. Keeping yours combines both versions. On 2 days only your text or photos will fit.',
     ],
   ])('appends a paragraph for %j', (overrides, expectedParagraph) => {
     expect(formatRestoreSummary({ ...summary, ...overrides }, LOCALE)).toBe(

@@ -66,7 +66,7 @@ it('shows the backup date and the total, local-only and differing entry counts',
 
   expect(
     screen.getByText(
-      /from 21 Jan, 20:14 has 2 entries. This phone has 2 entries.*Only on this phone: 1 entry.*1 day is different/s,
+      /from 21 Jan, 20:14 has 2 entries. This phone has 2 entries.*Only on this phone: 1 entry.*1 day differs/s,
     ),
   ).toBeVisible();
 });
