@@ -28,7 +28,10 @@ export function BackgroundSection() {
   const photoFileName = getBackgroundFileName(appearance);
 
   function renderPhotoTileContent() {
-    if (isImportingPhoto) return <ActivityIndicator color={colors.accent} />;
+    if (isImportingPhoto)
+      return (
+        <ActivityIndicator accessible accessibilityLabel="Adding photo" color={colors.accent} />
+      );
     if (photoFileName === null) return <Icon name="image-outline" color="textSecondary" />;
     return (
       <>
