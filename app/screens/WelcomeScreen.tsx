@@ -6,7 +6,7 @@ import { AppText } from '@/components/shared/AppText';
 import { Button } from '@/components/shared/Button';
 import { Logo } from '@/components/shared/Logo';
 import { Screen } from '@/components/shared/Screen';
-import { SCREEN_PADDING } from '@/constants/theme';
+import { COMPACT_FONT_SCALE_LIMIT, SCREEN_PADDING } from '@/constants/theme';
 import { useSetting } from '@/hooks/useSetting';
 import { useDeviceStateStore } from '@/store/settingStores';
 import type { StackScreenProps } from '@/types/navigation';
@@ -29,7 +29,12 @@ export function WelcomeScreen({ navigation }: StackScreenProps<'Welcome'>) {
         <View style={isShort ? styles.inlineBrand : styles.stackedBrand}>
           <Logo size={isShort ? 56 : 88} isAnimated />
           <View>
-            <AppText role="heading" variant={isShort ? 'title' : 'display'} isCentered={!isShort}>
+            <AppText
+              role="heading"
+              variant={isShort ? 'title' : 'display'}
+              isCentered={!isShort}
+              maxFontSizeMultiplier={COMPACT_FONT_SCALE_LIMIT}
+            >
               Hanamaru
             </AppText>
             <AppText color="textSecondary" isCentered={!isShort}>

@@ -1,5 +1,5 @@
 import { useState } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { useSafeAreaFrame } from 'react-native-safe-area-context';
 import { useStore } from 'zustand';
 
@@ -39,7 +39,8 @@ export function EditorHeader({ editor, onSave, onBack }: EditorHeaderProps) {
   const hasEntry = useStore(editor.store, (state) => state.savedEntry !== null);
   const isReady = useStore(editor.store, (state) => state.status === 'ready');
   const canSave = useStore(editor.store, selectCanSave);
-  const hasRoomForWeekday = useSafeAreaFrame().width >= WEEKDAY_MIN_WIDTH && !onBack;
+  const { fontScale } = useWindowDimensions();
+  const hasRoomForWeekday = useSafeAreaFrame().width / fontScale >= WEEKDAY_MIN_WIDTH && !onBack;
   const [isPickerOpen, setIsPickerOpen] = useState(false);
 
   function getCaption(): string {

@@ -12,6 +12,7 @@ interface RowContentProps {
   icon: IconName;
   label: string;
   description?: string;
+  value?: string;
   isDestructive?: boolean;
 }
 
@@ -19,6 +20,7 @@ function RowContent({
   icon,
   label,
   description,
+  value,
   isDestructive,
   children,
 }: PropsWithChildren<RowContentProps>) {
@@ -34,9 +36,16 @@ function RowContent({
         <Icon name={icon} size={18} color={isDestructive ? 'danger' : 'accent'} />
       </View>
       <View style={styles.labels}>
-        <AppText variant="label" color={isDestructive ? 'danger' : 'text'}>
-          {label}
-        </AppText>
+        <View style={styles.firstLine}>
+          <AppText variant="label" color={isDestructive ? 'danger' : 'text'}>
+            {label}
+          </AppText>
+          {value !== undefined && (
+            <AppText color="textSecondary" style={styles.value}>
+              {value}
+            </AppText>
+          )}
+        </View>
         {description !== undefined && (
           <AppText variant="caption" color="textSecondary">
             {description}
@@ -49,27 +58,22 @@ function RowContent({
 }
 
 interface ListRowProps extends RowContentProps {
-  value?: string;
   onPress?: () => void;
   isDisabled?: boolean;
 }
 
 /** With `onPress`, the row is a button named `label`, or `label, value` when it has a value. */
-export function ListRow({ value, onPress, isDisabled, ...contentProps }: ListRowProps) {
+export function ListRow({ onPress, isDisabled, ...contentProps }: ListRowProps) {
+  const { label, value } = contentProps;
   const content = (
     <RowContent {...contentProps}>
-      {value !== undefined && (
-        <AppText color="textSecondary" style={styles.value}>
-          {value}
-        </AppText>
-      )}
       {onPress && <Icon name="chevron-forward" size={16} color="textSecondary" />}
     </RowContent>
   );
   if (!onPress) return <View accessible>{content}</View>;
   return (
     <ScalePressable
-      aria-label={value === undefined ? contentProps.label : `${contentProps.label}, ${value}`}
+      aria-label={value === undefined ? label : `${label}, ${value}`}
       accessibilityHint={contentProps.description}
       disabled={isDisabled}
       onPress={() => onPress()}
@@ -127,8 +131,15 @@ const styles = StyleSheet.create({
     alignItems: 'center',
     justifyContent: 'center',
   },
-  labels: { flex: 1, minWidth: '30%', gap: 2 },
-  value: { flexShrink: 1, maxWidth: '50%', textAlign: 'right', fontSize: 14, lineHeight: 20 },
+  labels: { flex: 1, gap: 2 },
+  // A value that does not fit beside the label moves below it.
+  firstLine: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    justifyContent: 'space-between',
+    columnGap: 12,
+  },
+  value: { fontSize: 14, lineHeight: 20 },
   disabled: { opacity: DISABLED_OPACITY },
   track: { width: 48, height: 28, padding: 3, borderRadius: 14 },
   trackOn: { alignItems: 'flex-end' },

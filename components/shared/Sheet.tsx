@@ -67,17 +67,17 @@ export function Sheet({
   }, [isOpen, isMounted]);
 
   if (!isMounted) return null;
+  const topInset = insets.top + 8;
   const sideMargin = Math.max(0, (frame.width - MAX_CONTENT_WIDTH) / 2);
   return (
     <Overlay onDismiss={onClose} isActive={isOpen}>
       <BottomSheet
-        // BottomSheet keeps its position when its container is resized, as in split screen.
-        key={frame.height}
         ref={sheetRef}
         accessible={false}
         accessibilityRole="none"
         accessibilityLabel={title}
-        topInset={insets.top + 8}
+        topInset={topInset}
+        maxDynamicContentSize={frame.height - topInset}
         enableDynamicSizing={heightRatio === undefined}
         snapPoints={heightRatio === undefined ? undefined : [`${heightRatio * 100}%`]}
         enablePanDownToClose

@@ -73,3 +73,15 @@ test('entry detail', async ({ page }) => {
   await getButton(page, 'Edit').click();
   await captureScreenshots(page, 'write-edit');
 });
+
+test('database error', async ({ page, expectedConsoleMessages }) => {
+  expectedConsoleMessages.push(/exceeds supported version/);
+  await openEmptyEditor(page);
+  await page.evaluate(async () => {
+    const connection = await window.preview.services.openSqlConnection();
+    await connection.executeScript('PRAGMA user_version = 999');
+  });
+  await page.reload();
+  await getButton(page, 'Retry').waitFor();
+  await captureScreenshots(page, 'database-error');
+});
