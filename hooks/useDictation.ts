@@ -39,7 +39,7 @@ export function useDictation(
     hasHeardSpeech: boolean;
   } | null>(null);
 
-  function start() {
+  function startSession() {
     const session: NonNullable<typeof activeSession.current> = {
       interim: null,
       hasHeardSpeech: false,
@@ -79,33 +79,38 @@ export function useDictation(
   }
 
   /** Stops without waiting for a final result. The interim text is already in the draft. */
-  function detach() {
+  function detachSession() {
     if (!activeSession.current) return;
     activeSession.current = null;
     setStatus('idle');
     dictation.stop();
   }
 
-  const interrupt = useEffectEvent(detach);
+  const interruptSession = useEffectEvent(detachSession);
   useEffect(() => {
     if (!isFocused) return;
     const unsubscribeFromEditor = store.subscribe((state, previousState) => {
-      if (state.status !== 'ready' || state.resetCount !== previousState.resetCount) interrupt();
+      if (state.status !== 'ready' || state.resetCount !== previousState.resetCount)
+        interruptSession();
     });
     const unsubscribeFromOverlays = useOverlayStore.subscribe(({ overlayIds }) => {
-      if (overlayIds.length > 0) interrupt();
+      if (overlayIds.length > 0) interruptSession();
     });
     return () => {
       unsubscribeFromEditor();
       unsubscribeFromOverlays();
-      interrupt();
+      interruptSession();
     };
   }, [store, isFocused]);
 
   useAppStateChange((appStatus) => {
     // Android's permission prompt backgrounds the app while `status` is `starting`.
-    if (appStatus === 'background' && status === 'listening') detach();
+    if (appStatus === 'background' && status === 'listening') detachSession();
   });
 
-  return { status, level, toggle: () => (activeSession.current ? dictation.stop() : start()) };
+  return {
+    status,
+    level,
+    toggle: () => (activeSession.current ? dictation.stop() : startSession()),
+  };
 }

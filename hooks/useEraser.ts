@@ -25,10 +25,11 @@ export function useEraser(store: EditorStore): () => void {
 
   return () => {
     const { draft, replaceText } = store.getState();
-    const undo = () => replaceText(insertPhrase(store.getState().draft.text, 0, draft.text).text);
+    const restoreText = () =>
+      replaceText(insertPhrase(store.getState().draft.text, 0, draft.text).text);
     replaceText('');
     haptics.play('impact');
-    undoToast.current = { message: 'Text erased', action: { label: 'Undo', onPress: undo } };
+    undoToast.current = { message: 'Text erased', action: { label: 'Undo', onPress: restoreText } };
     showToast(undoToast.current);
   };
 }

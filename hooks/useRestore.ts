@@ -70,7 +70,7 @@ export function useRestore() {
   // Leaving the screen also deletes the files that a failed attempt kept for a retry.
   useEffect(() => cancelRestore, [cancelRestore]);
 
-  async function restore(credentials: Credentials): Promise<void> {
+  async function restoreDiary(credentials: Credentials): Promise<void> {
     const { database } = context.storage;
     controllerRef.current = new AbortController();
     const { signal } = controllerRef.current;
@@ -105,7 +105,7 @@ export function useRestore() {
     step,
     isRunning,
     failure,
-    startRestore: (credentials: Credentials) => runTask(() => restore(credentials)),
+    startRestore: (credentials: Credentials) => runTask(() => restoreDiary(credentials)),
     cancelRestore,
   };
 }

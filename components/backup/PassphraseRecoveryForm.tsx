@@ -14,7 +14,7 @@ export function PassphraseRecoveryForm({ backupId }: { backupId: string }) {
   const { isRunning, failure, runTask } = useBackupTask();
   const [passphrase, setPassphrase] = useState('');
 
-  function submit() {
+  function submitPassphrase() {
     if (isBlank(passphrase)) return;
     void runTask(async () => {
       await recoverBackupKey(context, { backupId, passphrase });
@@ -30,14 +30,14 @@ export function PassphraseRecoveryForm({ backupId }: { backupId: string }) {
         onChangeText={setPassphrase}
         autoComplete="current-password"
         returnKeyType="go"
-        onSubmitEditing={submit}
+        onSubmitEditing={submitPassphrase}
       />
       <ServerButton
         label="Back up now"
         failure={failure}
         isBusy={isRunning}
         isDisabled={isBlank(passphrase)}
-        onPress={submit}
+        onPress={submitPassphrase}
       />
     </>
   );

@@ -41,7 +41,7 @@ export function PassphraseStep({ isBusy, failure, onSubmit }: PassphraseStepProp
   const validation = validateNewPassphrase(passphrase, repetition);
   const visibleValidation = showsErrors ? validation : 'valid';
 
-  function submit() {
+  function submitPassphrase() {
     if (source === 'suggested') onSubmit(suggestion);
     else if (validation === 'valid') onSubmit(passphrase);
     else setShowsErrors(true);
@@ -91,11 +91,11 @@ export function PassphraseStep({ isBusy, failure, onSubmit }: PassphraseStepProp
             onChangeText={setRepetition}
             autoComplete="new-password"
             returnKeyType="go"
-            onSubmitEditing={submit}
+            onSubmitEditing={submitPassphrase}
           />
         </>
       )}
-      <ServerButton label="Continue" failure={failure} isBusy={isBusy} onPress={submit} />
+      <ServerButton label="Continue" failure={failure} isBusy={isBusy} onPress={submitPassphrase} />
     </StatusCard>
   );
 }

@@ -28,7 +28,7 @@ export function RestoreForm({
   const passphraseRef = useRef<TextInput>(null);
   const isIncomplete = isBlank(credentials.backupId) || isBlank(credentials.passphrase);
 
-  function submit() {
+  function submitCredentials() {
     if (isIncomplete) return;
     Keyboard.dismiss();
     onSubmit();
@@ -62,14 +62,14 @@ export function RestoreForm({
         onChangeText={(passphrase) => onChange({ passphrase })}
         autoComplete="current-password"
         returnKeyType="go"
-        onSubmitEditing={submit}
+        onSubmitEditing={submitCredentials}
       />
       <ServerButton
         label="Restore"
         failure={failure}
         isBusy={isBusy}
         isDisabled={isIncomplete}
-        onPress={submit}
+        onPress={submitCredentials}
       />
     </StatusCard>
   );

@@ -22,7 +22,7 @@ export function Editor({ editor, onSaved, onBack }: EditorProps) {
   const hasLoadFailed = useStore(store, (state) => state.status === 'failed');
   const [confirmedEntry, setConfirmedEntry] = useState<Entry | null>(null);
 
-  async function save() {
+  async function saveAndConfirm() {
     const entry = await editor.save();
     if (entry) setConfirmedEntry(entry);
   }
@@ -33,7 +33,10 @@ export function Editor({ editor, onSaved, onBack }: EditorProps) {
   }
 
   return (
-    <Screen layout="fixed" header={<EditorHeader editor={editor} onSave={save} onBack={onBack} />}>
+    <Screen
+      layout="fixed"
+      header={<EditorHeader editor={editor} onSave={saveAndConfirm} onBack={onBack} />}
+    >
       {hasLoadFailed ? (
         <QueryStatus result={{ status: 'failed', retry: editor.reload }} />
       ) : (

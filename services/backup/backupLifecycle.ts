@@ -44,7 +44,7 @@ export function activateBackup(context: BackupContext, key: BackupKey): Promise<
 }
 
 /** Checks `credentials` with the server. `revisionId` is null before the first commit. */
-export async function authenticate(
+export async function authenticateBackup(
   context: BackupContext,
   credentials: Credentials,
   signal?: AbortSignal,
@@ -67,7 +67,7 @@ export async function recoverBackupKey(
   context: BackupContext,
   credentials: Credentials,
 ): Promise<void> {
-  const { key } = await authenticate(context, credentials);
+  const { key } = await authenticateBackup(context, credentials);
   await storeBackupKey(context, key);
   await updateSetting(context.storage.database, BACKUP_SETTING, { failure: null });
 }

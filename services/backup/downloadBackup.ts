@@ -5,7 +5,7 @@ import type { Bytes } from '../files/fileStorage';
 import { type BackupApi, createBackupApi } from './backupApi';
 import type { BackupContext, ProgressOptions } from './backupContext';
 import { BackupError, hasFailure } from './backupError';
-import { authenticate, type Credentials } from './backupLifecycle';
+import { authenticateBackup, type Credentials } from './backupLifecycle';
 import { decryptDocument } from './documentEncryption';
 import { type BackupKey, decryptObject, OBJECT_OVERHEAD_BYTES } from './encryption';
 import { processFiles } from './processFiles';
@@ -25,7 +25,7 @@ export async function downloadDocument(
   credentials: Credentials,
   signal?: AbortSignal,
 ): Promise<RemoteBackup> {
-  const { key, api, revisionId } = await authenticate(context, credentials, signal);
+  const { key, api, revisionId } = await authenticateBackup(context, credentials, signal);
   if (revisionId === null) throw new BackupError('neverCommitted', 'revisionId is null');
   const revision = await api.downloadRevision();
   const encryptedObject = context.backupServer.codec.decodeBase64(revision.encryptedDocument);

@@ -46,9 +46,9 @@ export async function sendRequest(
   assertNotCanceled(signal);
 
   const controller = new AbortController();
-  const abort = () => controller.abort();
-  signal?.addEventListener('abort', abort);
-  let timer = setTimeout(abort, calculateTimeoutMs(body?.length ?? 0));
+  const abortRequest = () => controller.abort();
+  signal?.addEventListener('abort', abortRequest);
+  let timer = setTimeout(abortRequest, calculateTimeoutMs(body?.length ?? 0));
 
   async function fetchResponseBody(): Promise<ArrayBuffer> {
     const response = await server.fetch(`${server.url}${path}`, {
@@ -59,7 +59,10 @@ export async function sendRequest(
     });
     assertNotCanceled(controller.signal);
     clearTimeout(timer);
-    timer = setTimeout(abort, calculateTimeoutMs(Number(response.headers.get('Content-Length'))));
+    timer = setTimeout(
+      abortRequest,
+      calculateTimeoutMs(Number(response.headers.get('Content-Length'))),
+    );
     const responseBody = await response.arrayBuffer();
     if (response.ok) return responseBody;
     const failure = FAILURES_BY_STATUS[response.status] ?? 'serverError';
@@ -78,6 +81,6 @@ export async function sendRequest(
     throw error instanceof BackupError ? error : new BackupError('unreachable', `${method} failed`);
   } finally {
     clearTimeout(timer);
-    signal?.removeEventListener('abort', abort);
+    signal?.removeEventListener('abort', abortRequest);
   }
 }

@@ -54,7 +54,7 @@ async function createOptions(): Promise<ExpoSpeechRecognitionOptions> {
 }
 
 /** Resolves when listening has ended, with the reason if that was an error. */
-async function listen(
+async function recognizeSpeech(
   listener: DictationListener,
   stopSignal: AbortSignal,
 ): Promise<DictationErrorReason | null> {
@@ -87,7 +87,7 @@ export function createDeviceDictation(): Dictation {
   let previousSession = Promise.resolve();
 
   async function runSession(listener: DictationListener, stopSignal: AbortSignal) {
-    const reason = await listen(listener, stopSignal).catch((error: unknown) => {
+    const reason = await recognizeSpeech(listener, stopSignal).catch((error: unknown) => {
       logError(error);
       return 'unavailable' as const;
     });

@@ -38,22 +38,22 @@ export function runRecognizer(
       listener(lastResult);
     }
 
-    function finish() {
+    function finishRun() {
       clearTimeout(endTimer);
       subscriptions.forEach((subscription) => subscription.remove());
-      stopSignal.removeEventListener('abort', stop);
+      stopSignal.removeEventListener('abort', stopRun);
       if (lastResult?.type === 'partial') listener({ ...lastResult, type: 'final' });
       resolve({ errorCode, hasHeardSpeech: lastResult !== null });
     }
 
     function waitForEnd() {
       endTimer ??= setTimeout(() => {
-        finish();
+        finishRun();
         Recognizer.abort();
       }, END_TIMEOUT_MS);
     }
 
-    function stop() {
+    function stopRun() {
       waitForEnd();
       Recognizer.stop();
     }
@@ -68,9 +68,9 @@ export function runRecognizer(
         errorCode ??= error;
         waitForEnd();
       }),
-      Recognizer.addListener('end', finish),
+      Recognizer.addListener('end', finishRun),
     ];
-    stopSignal.addEventListener('abort', stop);
+    stopSignal.addEventListener('abort', stopRun);
     Recognizer.start(options);
   });
 }

@@ -9,7 +9,7 @@ import {
   test,
 } from './support/preview';
 
-async function drag(page: Page, deltaX: number, deltaY: number) {
+async function dragMouse(page: Page, deltaX: number, deltaY: number) {
   await page.mouse.move(300, 400);
   await page.mouse.down();
   await page.mouse.move(300 + deltaX, 400 + deltaY, { steps: 20 });
@@ -29,13 +29,13 @@ test.beforeEach(async ({ page }) => {
 });
 
 test('shows the next photo after a swipe left', async ({ page }) => {
-  await drag(page, -250, 0);
+  await dragMouse(page, -250, 0);
 
   await expect(page.getByText('2 of 2')).toBeVisible();
 });
 
 test('closes after a swipe down', async ({ page }) => {
-  await drag(page, 0, 300);
+  await dragMouse(page, 0, 300);
 
   await expect(page.getByRole('dialog', { name: 'Photo viewer' })).toBeHidden();
 });

@@ -31,7 +31,7 @@ async function leaveApp(durationMs, appState = 'background') {
   await advanceTime();
 }
 
-async function unlock({ services, press }) {
+async function unlockApp({ services, press }) {
   services.authentication.nextResult = 'success';
   await press('Unlock');
 }
@@ -191,7 +191,7 @@ describe('locking', () => {
     await leaveApp(60_000);
     expect(listReachableButtons()).toEqual(['Unlock']);
 
-    await unlock(app);
+    await unlockApp(app);
     expect(screen.getByText('Discard changes?')).toBeVisible();
   });
 
@@ -200,7 +200,7 @@ describe('locking', () => {
     await app.user.paste(getEntryField(), 'Not saved yet.');
 
     await leaveApp(60_000);
-    await unlock(app);
+    await unlockApp(app);
 
     expect(getEntryField()).toHaveDisplayValue('Not saved yet.');
   });

@@ -13,7 +13,7 @@ export function createFaultInjector(services: TestServices, mode: FaultMode) {
   let remainingCount = Infinity;
   let failedOperation: string | null = null;
 
-  function wrap(name: string, operation, interruptedOperation = operation) {
+  function wrapOperation(name: string, operation, interruptedOperation = operation) {
     return async (...parameters) => {
       if (mode === 'kill' && failedOperation) throw new Error('The process was killed');
       if (remainingCount-- !== 0) return operation(...parameters);
@@ -23,7 +23,7 @@ export function createFaultInjector(services: TestServices, mode: FaultMode) {
     };
   }
   const wrapMethods = (target, names: string[]) =>
-    Object.fromEntries(names.map((name) => [name, wrap(name, target[name].bind(target))]));
+    Object.fromEntries(names.map((name) => [name, wrapOperation(name, target[name].bind(target))]));
 
   const { files, secureStore, backupServer } = services;
   const writeHalf = (directory, fileName, bytes) =>
@@ -34,7 +34,7 @@ export function createFaultInjector(services: TestServices, mode: FaultMode) {
       ...services,
       files: {
         ...wrapMethods(files, FILE_METHODS),
-        writeFile: wrap('writeFile', files.writeFile.bind(files), writeHalf),
+        writeFile: wrapOperation('writeFile', files.writeFile.bind(files), writeHalf),
       },
       secureStore: wrapMethods(secureStore, ['getItem', 'setItem', 'deleteItem']),
       backupServer: { ...backupServer, ...wrapMethods(backupServer, ['fetch']) },

@@ -74,7 +74,7 @@ export function readBackupInfo(phone: Phone) {
   return readSetting(phone.storage.database, BACKUP_SETTING);
 }
 
-/** Everything that a backup must carry over, with the SHA-256 of each referenced file. */
+/** Everything that a backup must preserve, with the SHA-256 of each referenced file. */
 export async function readDiary({ storage: { database, files } }: Phone) {
   const entries = await listEntries(database, ALL_DATES);
   const appearance = await readSetting(database, APPEARANCE_SETTING);
