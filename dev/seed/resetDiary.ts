@@ -63,9 +63,11 @@ export async function resetDiary(services: Services, seedName: keyof typeof SEED
   const tables = await connection.query<{ name: string }>(
     `SELECT name FROM sqlite_schema WHERE type = 'table'`,
   );
-  await connection.executeScript(
-    `${tables.map(({ name }) => `DROP TABLE ${name};`).join('')} PRAGMA user_version = 0`,
-  );
+  // A write to a new file would fix its page size before the app has set it.
+  if (tables.length > 0) {
+    const dropStatements = tables.map(({ name }) => `DROP TABLE ${name};`).join('');
+    await connection.executeScript(`${dropStatements} PRAGMA user_version = 0`);
+  }
 
   const storage = await openDiaryStorage({
     ...services,
