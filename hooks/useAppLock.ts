@@ -3,7 +3,7 @@ import { AppState } from 'react-native';
 
 import type { AuthenticationResult } from '@/services/appLock/authentication';
 import { logError } from '@/services/logging';
-import { showDialog } from '@/store/dialogStore';
+import { showMessageDialog } from '@/store/dialogStore';
 import { useDeviceStateStore } from '@/store/settingStores';
 import { type ClockReading, hasLockTimeoutElapsed, readClocks } from '@/utils/lockTimeout';
 
@@ -19,11 +19,10 @@ interface AppLockState {
 }
 
 function showPasscodeRemovedDialog(): void {
-  void showDialog({
+  showMessageDialog({
     title: 'App lock is now off',
     message:
       'This phone no longer has a passcode. Set one, and you can turn app lock on again in Settings.',
-    actions: [{ id: 'ok', label: 'OK', variant: 'primary' }],
   });
 }
 

@@ -1,6 +1,6 @@
 import { useRef } from 'react';
 
-import { showDialog } from '@/store/dialogStore';
+import { showMessageDialog } from '@/store/dialogStore';
 import { useDeviceStateStore } from '@/store/settingStores';
 import { showToast } from '@/store/toastStore';
 
@@ -8,11 +8,10 @@ import { useServices } from './useServices';
 import { useSetting } from './useSetting';
 
 function showPasscodeRequiredDialog(): void {
-  void showDialog({
+  showMessageDialog({
     title: 'Set a passcode first',
     message:
       'App lock uses the passcode, face or fingerprint that unlocks this phone. Set one in your phone’s settings, then try again.',
-    actions: [{ id: 'ok', label: 'OK', variant: 'primary' }],
   });
 }
 

@@ -4,7 +4,7 @@ import { FAILURE_MESSAGES } from '@/constants/backupMessages';
 import { reportFailure } from '@/services/backup/backupError';
 import { deleteBackup } from '@/services/backup/backupLifecycle';
 import { cancelBackup, startBackup } from '@/store/backupRunStore';
-import { showDialog } from '@/store/dialogStore';
+import { showDialog, showMessageDialog } from '@/store/dialogStore';
 import { useBackupInfoStore } from '@/store/settingStores';
 import { showToast } from '@/store/toastStore';
 
@@ -63,10 +63,9 @@ export function useBackupActions(openSetup: () => void) {
       const failure = reportFailure(error);
       // Shows the passphrase form.
       if (failure === 'keyMissing') void startBackup(context);
-      void showDialog({
+      showMessageDialog({
         title: 'Your backup was not deleted',
         message: FAILURE_MESSAGES[failure],
-        actions: [{ id: 'ok', label: 'OK', variant: 'primary' }],
       });
     }
     setIsDeleting(false);

@@ -3,7 +3,7 @@ import { useEffect, useMemo, useState } from 'react';
 import { findEntry } from '@/services/entries/entryRepository';
 import { isDiskFullError } from '@/services/files/fileStorage';
 import { logError } from '@/services/logging';
-import { showDialog, type DialogAction } from '@/store/dialogStore';
+import { showDialog, showMessageDialog, type DialogAction } from '@/store/dialogStore';
 import {
   createEditorStore,
   type EditorStore,
@@ -39,10 +39,9 @@ function showSaveError(error: unknown): void {
   const nextStep = isDiskFullError(error)
     ? 'Your phone is out of space. Free some up, then tap Save again.'
     : 'Please try again.';
-  void showDialog({
+  showMessageDialog({
     title: 'Your entry was not saved',
     message: `Your words are still here. ${nextStep}`,
-    actions: [{ id: 'ok', label: 'OK', variant: 'primary' }],
   });
 }
 

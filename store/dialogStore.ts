@@ -29,3 +29,8 @@ export function showDialog<Id extends string>(content: DialogContent<Id>): Promi
     useDialogStore.setState({ dialog: { ...content, close } });
   });
 }
+
+/** Shows a dialog whose only action is OK. */
+export function showMessageDialog(content: Omit<DialogContent, 'actions'>): void {
+  void showDialog({ ...content, actions: [{ id: 'ok', label: 'OK', variant: 'primary' }] });
+}

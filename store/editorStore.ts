@@ -8,7 +8,7 @@ import { logError } from '@/services/logging';
 import { DRAFT_SETTING } from '@/services/settings/settingDefinitions';
 import { readSetting } from '@/services/settings/settingsRepository';
 import type { DateKey, Draft, Entry } from '@/types/entry';
-import { appendDraftToEntry, createDraft, hasUnsavedChanges, validateDraft } from '@/utils/draft';
+import { appendDraftToEntry, createDraft, hasUnsavedChanges, isDraftValid } from '@/utils/draft';
 
 import { notifyEntriesChanged } from './entryChangeStore';
 
@@ -54,7 +54,7 @@ export function selectHasChanges({ draft, savedEntry, pendingImageCount }: Edito
 }
 
 export function selectCanSave({ status, draft, pendingImageCount }: EditorState): boolean {
-  return status === 'ready' && pendingImageCount === 0 && validateDraft(draft).kind === 'valid';
+  return status === 'ready' && pendingImageCount === 0 && isDraftValid(draft);
 }
 
 function createContentState(draft: Draft, savedEntry: Entry | null) {

@@ -7,7 +7,6 @@ export const reminderSettingsSchema = z.object({
   time: z.iso.time({ precision: -1 }),
   /** ISO 8601 weekdays: 1 = Monday. */
   weekdays: z.array(z.int().min(1).max(7)).min(1),
-  /** The notification requests that this installation last left pending. */
   /** What the last sync scheduled. Cancellation asks the OS instead, which survives a kill. */
   scheduledIds: z.array(z.string()),
 });

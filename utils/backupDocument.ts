@@ -1,9 +1,7 @@
 import { DEFAULT_APPEARANCE } from '@/types/appearance';
 import type { BackupDocument } from '@/types/backupDocument';
 
-function getBackgroundFileName({ appearance }: BackupDocument): string | null {
-  return appearance.backgroundKind === 'custom' ? appearance.backgroundRef : null;
-}
+import { getBackgroundFileName } from './appearance';
 
 /** Maps each file that `document` references to its size. The background's size is not recorded. */
 export function getDocumentFiles(document: BackupDocument): Map<string, number | null> {
@@ -11,7 +9,7 @@ export function getDocumentFiles(document: BackupDocument): Map<string, number |
   const files = new Map<string, number | null>(
     images.map((image) => [image.localPath, image.bytes]),
   );
-  const backgroundFileName = getBackgroundFileName(document);
+  const backgroundFileName = getBackgroundFileName(document.appearance);
   if (backgroundFileName !== null) files.set(backgroundFileName, null);
   return files;
 }
@@ -22,7 +20,9 @@ export function omitDocumentFiles(
   fileNames: Set<string>,
 ): BackupDocument {
   if (fileNames.size === 0) return document;
-  const { backgroundKind, backgroundRef } = fileNames.has(getBackgroundFileName(document) ?? '')
+  const { backgroundKind, backgroundRef } = fileNames.has(
+    getBackgroundFileName(document.appearance) ?? '',
+  )
     ? DEFAULT_APPEARANCE
     : document.appearance;
   return {

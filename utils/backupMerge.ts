@@ -1,10 +1,8 @@
 import { MAX_ENTRY_LENGTH, MAX_IMAGE_COUNT } from '@/constants/limits';
 import type { Entry, EntryImage } from '@/types/entry';
 
-import { createEntry } from './entry';
+import { createEntry, type EntryContent, hasSameContent } from './entry';
 import { countCodePoints } from './text';
-
-type EntryContent = Pick<Entry, 'text' | 'images'>;
 
 /** Returns null when the result exceeds `MAX_ENTRY_LENGTH`. */
 function mergeTexts(backupText: string, localText: string): string | null {
@@ -19,14 +17,6 @@ function mergeImages(backupImages: EntryImage[], localImages: EntryImage[]): Ent
   const backupIds = new Set(backupImages.map((image) => image.id));
   const images = [...backupImages, ...localImages.filter((image) => !backupIds.has(image.id))];
   return images.length <= MAX_IMAGE_COUNT ? images : null;
-}
-
-export function hasSameContent(first: EntryContent, second: EntryContent): boolean {
-  return (
-    first.text === second.text &&
-    first.images.length === second.images.length &&
-    first.images.every((image, index) => image.id === second.images[index]?.id)
-  );
 }
 
 /** True when `mergeContent` omits the text or images of `backup`. */

@@ -1,6 +1,7 @@
 import { MAX_ENTRY_LENGTH, MAX_IMAGE_COUNT } from '@/constants/limits';
 import type { DateKey, Draft, Entry } from '@/types/entry';
 
+import { hasSameContent } from './entry';
 import { countCodePoints, isBlank } from './text';
 
 export function createDraft(date: DateKey, entry: Entry | null): Draft {
@@ -9,25 +10,13 @@ export function createDraft(date: DateKey, entry: Entry | null): Draft {
 
 export function hasUnsavedChanges(draft: Draft, savedEntry: Entry | null): boolean {
   if (!savedEntry) return !isBlank(draft.text) || draft.images.length > 0;
-  return (
-    draft.text !== savedEntry.text ||
-    draft.images.length !== savedEntry.images.length ||
-    draft.images.some((image, index) => image.id !== savedEntry.images[index]?.id)
-  );
+  return !hasSameContent(draft, savedEntry);
 }
 
-export type DraftValidation =
-  | { kind: 'valid' }
-  | { kind: 'empty' }
-  | { kind: 'tooLong'; excessLength: number }
-  | { kind: 'tooManyImages'; excessImageCount: number };
-
-export function validateDraft({ text, images }: Draft): DraftValidation {
-  const excessLength = countCodePoints(text) - MAX_ENTRY_LENGTH;
-  if (excessLength > 0) return { kind: 'tooLong', excessLength };
-  const excessImageCount = images.length - MAX_IMAGE_COUNT;
-  if (excessImageCount > 0) return { kind: 'tooManyImages', excessImageCount };
-  return isBlank(text) ? { kind: 'empty' } : { kind: 'valid' };
+export function isDraftValid({ text, images }: Draft): boolean {
+  return (
+    !isBlank(text) && countCodePoints(text) <= MAX_ENTRY_LENGTH && images.length <= MAX_IMAGE_COUNT
+  );
 }
 
 /** Appends the text and images of `draft` to `entry`. The result can exceed the entry limits. */

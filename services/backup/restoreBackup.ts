@@ -2,8 +2,9 @@ import type { BackupInfo } from '@/types/backup';
 import type { BackupDocument } from '@/types/backupDocument';
 import type { Entry } from '@/types/entry';
 import { omitDocumentFiles } from '@/utils/backupDocument';
-import { compareEntries, hasSameContent, mergeContent, mergeEntries } from '@/utils/backupMerge';
+import { compareEntries, mergeContent, mergeEntries } from '@/utils/backupMerge';
 import type { RestoreSummary } from '@/utils/backupText';
+import { hasSameContent } from '@/utils/entry';
 
 import type { SqlExecutor } from '../database/sqlConnection';
 import {

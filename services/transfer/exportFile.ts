@@ -1,4 +1,5 @@
 import type { Entry } from '@/types/entry';
+import { getFilterBounds } from '@/utils/diaryFilter';
 
 import type { DiaryStorage } from '../diaryStorage';
 import { listEntries } from '../entries/entryRepository';
@@ -31,8 +32,7 @@ export async function writeExportFile(
 }
 
 export function listYearEntries({ database }: DiaryStorage, year: number): Promise<Entry[]> {
-  const yearText = String(year).padStart(4, '0');
-  return listEntries(database, { startDate: `${yearText}-01-01`, endDate: `${yearText}-12-31` });
+  return listEntries(database, getFilterBounds({ year, monthNumber: null }));
 }
 
 export function countImages(entries: Entry[]): number {
